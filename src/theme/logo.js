@@ -1,11 +1,11 @@
-/** The Stagehop mark: a dot hopping across three stages. Filled paths in one color. */
-export const LOGO = {
-  size: 100,
-  paths: [
-    'M14 70a9 9 0 0 1 18 0v7a9 9 0 0 1-18 0z',
-    'M41 60a9 9 0 0 1 18 0v17a9 9 0 0 1-18 0z',
-    'M68 50a9 9 0 0 1 18 0v27a9 9 0 0 1-18 0z',
-    'M19.1 50.2C23.4 29 39.8 15.6 60.5 17a4 4 0 0 1-.6 8C43.6 23.9 30.5 34.4 26.9 51.8a4 4 0 0 1-7.8-1.6z',
-    'M68 25a9 9 0 1 1 18 0a9 9 0 0 1-18 0z',
-  ],
-};
+const TENT_PATH =
+  'M47.5 41a3 3 0 0 1 5 0C60 52 72 59 88 63a3.1 3.1 0 0 1-.8 6H80l5 21a3.2 3.2 0 0 1-3 4H68C59 88 53 78 50 66C47 78 41 88 32 94H18a3.2 3.2 0 0 1-3-4l5-21H12.8a3.1 3.1 0 0 1-.8-6C28 59 40 52 47.5 41z';
+
+const TRAIL_PATH =
+  'M10.5 52C11 30 24 14.5 45 14a3.6 3.6 0 0 1 .2 7.2C28 21.5 17 33 13.5 52.3a1.5 1.5 0 0 1-3-.3z';
+
+const STAR_PATH =
+  'M71.9 7.5Q74.1 5.2 74.7 8.3L76.4 17.2L84.6 21Q87.5 22.4 84.7 23.9L76.8 28.3L75.7 37.2Q75.3 40.4 73 38.2L66.4 32L57.5 33.8Q54.4 34.4 55.8 31.5L59.6 23.3L55.2 15.4Q53.7 12.7 56.8 13L65.8 14.2z';
+
+/** The Stagehop mark: a star hopping over a stage tent. Filled paths in one color. */
+export const LOGO = { size: 100, paths: [TENT_PATH, TRAIL_PATH, STAR_PATH] };
