@@ -1,0 +1,77 @@
+import path from 'node:path';
+import writeFileAtomic from 'write-file-atomic';
+import { mergeDocuments, parseJsonFile } from '../../../src/api/feedFiles';
+import { indexById } from '../utils/collections';
+import { readFileIfExists } from '../utils/files';
+
+export const LOCK_FILE_NAME = 'content.lock.json';
+export const LOCK_BACKUP_FILE_NAME = 'content.lock.previous.json';
+
+const IDENTIFIED_KINDS = ['events', 'stages', 'places', 'stations', 'prizes'];
+
+const mapKinds = getRecords =>
+  Object.fromEntries(IDENTIFIED_KINDS.map(kind => [kind, getRecords(kind)]));
+
+/**
+ * The lock is the tool's memory between builds:
+ * - `published`: the feed of `version`; a record's `sourceId` is the value of its id column.
+ * - `removed`: records that left the feed, which get their id back if they return.
+ * - `images`: converted images by source hash.
+ * - `retiredFiles`: the version at which each outdated feed file was first unused.
+ */
+export function createEmptyLock(festivalId, version = 0) {
+  return {
+    festivalId,
+    version,
+    published: mergeDocuments([]),
+    removed: mapKinds(() => []),
+    images: {},
+    retiredFiles: {},
+  };
+}
+
+function isLock(value) {
+  const hasRecords = group => IDENTIFIED_KINDS.every(kind => Array.isArray(group?.[kind]));
+  return (
+    Number.isInteger(value?.version) &&
+    hasRecords(value.published) &&
+    hasRecords(value.removed) &&
+    Boolean(value.images && value.retiredFiles)
+  );
+}
+
+/** Returns null if there is no lock file. */
+export function readLockFile(sourceDirectory) {
+  const bytes = readFileIfExists(path.join(sourceDirectory, LOCK_FILE_NAME));
+  try {
+    const lock = bytes && parseJsonFile(LOCK_FILE_NAME, bytes.toString());
+    if (bytes && !isLock(lock)) {
+      throw new Error(`File "${LOCK_FILE_NAME}" lacks the version or the records`);
+    }
+    return lock;
+  } catch (error) {
+    throw new Error(
+      `${error.message}. Restore it from a backup, or delete it and build into the output ` +
+        'directory of the published feed.',
+    );
+  }
+}
+
+export function writeLockFile(sourceDirectory, lock, fileName = LOCK_FILE_NAME) {
+  const filePath = path.join(sourceDirectory, fileName);
+  const text = `${JSON.stringify(lock, null, 2)}\n`;
+  if (readFileIfExists(filePath)?.toString() !== text) {
+    writeFileAtomic.sync(filePath, text);
+  }
+}
+
+/** Returns `lock` after `feed` was published as `version`. */
+export function advanceLock(lock, feed, version) {
+  const removed = mapKinds(kind => {
+    const currentRecords = indexById(feed[kind]);
+    return [...lock.published[kind], ...lock.removed[kind]].filter(
+      record => !currentRecords.has(record.id),
+    );
+  });
+  return { ...lock, version, published: feed, removed };
+}
