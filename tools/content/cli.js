@@ -22,7 +22,7 @@ function formatSection(heading, lines) {
   return [heading, ...lines.map(line => `  ${line}`), ''].join('\n');
 }
 
-function printReport({ changes, warnings, skippedRows }) {
+function printReport({ changes = [], warnings, skippedRows = [] }) {
   if (changes.length > 0) {
     console.log(formatSection('Changes:', changes));
   }
@@ -70,6 +70,31 @@ program
         ? `No changes: ${outputDirectory} already holds version ${result.version}.`
         : `Built version ${result.version} in ${outputDirectory}: ${result.summary}.`,
     );
+  });
+
+// The PDF and font libraries are slow to load, so only the two commands that draw require them.
+program
+  .command('generate-posters')
+  .description('write an A4 poster for each built station, and a sheet for the prize desk')
+  .argument(...SOURCE_ARGUMENT)
+  .requiredOption('--output-file <file>', 'PDF file to write')
+  .action(async (sourceDirectory, { outputFile }) => {
+    const { generatePosters } = require('./generatePosters');
+    const result = await generatePosters({ sourceDirectory, outputFile });
+    printReport(result);
+    console.log(`Wrote ${outputFile}: ${formatCount(result.pageCount, 'page')}.`);
+  });
+
+program
+  .command('render-map')
+  .description('draw the site plan with labelled pins and a coordinate grid')
+  .argument(...SOURCE_ARGUMENT)
+  .requiredOption('--output-file <file>', 'PNG file to write')
+  .action(async (sourceDirectory, { outputFile }) => {
+    const { renderMap } = require('./renderMap');
+    const result = await renderMap({ sourceDirectory, outputFile });
+    printReport(result);
+    console.log(`Wrote ${outputFile}: ${formatCount(result.placeCount, 'place')}.`);
   });
 
 program

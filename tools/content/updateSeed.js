@@ -2,22 +2,24 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { MANIFEST_FILE_NAME } from '../../src/api/feedFiles';
 import { listEventImagePaths } from './feed/createFeedFiles';
-import { isHashedFileName, readHashedFile } from './feed/hashedFiles';
+import { createHashedFile, isHashedFileName, readHashedFile } from './feed/hashedFiles';
 import { readFeed, readFeedFile, readManifest } from './feed/readFeed';
+import { SEED_DIRECTORY } from './feed/seedDirectory';
 import { listFileNames, writeFileWithDirectory } from './utils/files';
-
-const APP_SEED_DIRECTORY = path.join(__dirname, '../../src/assets/seed');
 
 const formatJson = value => `${JSON.stringify(value, null, 2)}\n`;
 
 function readImage(feedDirectory, imagePath) {
-  const file = readFeedFile(feedDirectory, imagePath);
-  if (isHashedFileName(imagePath) && !readHashedFile(feedDirectory, imagePath)) {
-    throw new Error(`Hash mismatch for file "${imagePath}": received ${file.hash}`);
+  const { bytes, hash } = readFeedFile(feedDirectory, imagePath);
+  if (!isHashedFileName(imagePath)) {
+    // Android drops the case and punctuation of an asset path; a hash stays distinct.
+    const extension = path.extname(imagePath).slice(1).toLowerCase();
+    return { imagePath, bytes, seedName: createHashedFile('image', extension, bytes).name };
   }
-  // Android keeps only lowercase letters, digits and "_" of an asset path; a hash stays distinct.
-  const seedName = `image_${file.hash.slice(0, 12)}${path.extname(imagePath).toLowerCase()}`;
-  return { ...file, seedName };
+  if (!readHashedFile(feedDirectory, imagePath)) {
+    throw new Error(`Hash mismatch for file "${imagePath}": received ${hash}`);
+  }
+  return { imagePath, bytes, seedName: imagePath };
 }
 
 function formatIndexModule(images) {
@@ -27,7 +29,7 @@ function formatIndexModule(images) {
     "  manifest: require('./manifest.json'),",
     "  texts: require('./texts.json'),",
     '  images: {',
-    ...images.map(({ name, seedName }) => `    '${name}': require('./${seedName}'),`),
+    ...images.map(({ imagePath, seedName }) => `    '${imagePath}': require('./${seedName}'),`),
     '  },',
     '};',
     '',
@@ -35,7 +37,7 @@ function formatIndexModule(images) {
 }
 
 /** Replaces the content bundled with the app by the verified feed in `feedDirectory`. */
-export function updateSeed({ feedDirectory, seedDirectory = APP_SEED_DIRECTORY }) {
+export function updateSeed({ feedDirectory, seedDirectory = SEED_DIRECTORY }) {
   const manifest = readManifest(feedDirectory);
   if (!manifest) {
     throw new Error(`No ${MANIFEST_FILE_NAME} in "${feedDirectory}". Pass the output of "build".`);

@@ -41,8 +41,8 @@ export function createFeedFiles(feed, imageStore, trustedNames) {
   validateFeed(feed);
   const manifestFiles = [
     ...listDocuments(feed).map(document => createDocumentFile(document, trustedNames)),
-    ...(feed.sitemap ? [imageStore.getFile(feed.sitemap.imagePath)] : []),
-  ];
+    imageStore.getFile(feed.sitemap?.imagePath),
+  ].filter(Boolean);
   assertWithinLimit('manifestFileCount', manifestFiles.length, 'Feed (one file a stage)');
   for (const { name, bytes } of manifestFiles) {
     assertWithinLimit('fileBytes', bytes.length, `File "${name}"`);

@@ -1,18 +1,16 @@
-import sharp from 'sharp';
 import { LIMITS } from '../../../src/api/limits';
 import { BRAND_COLORS } from '../../../src/theme/colors';
 import { InputError } from '../diagnostics';
 import { computeSha256 } from '../utils/computeSha256';
 import { createHashedFile, readHashedFile } from './hashedFiles';
+import { SEED_DIRECTORY } from './seedDirectory';
 
-const EVENT_IMAGE = { baseName: 'image', maxPixels: 800, webpOptions: { quality: 78 } };
-const SITE_PLAN = {
-  baseName: 'site-plan',
-  maxPixels: LIMITS.sitePlanPixels,
-  webpOptions: { quality: 82, smartSubsample: true },
-};
+const EVENT_IMAGE = { baseName: 'image', maxPixels: 800, quality: 78 };
+const SITE_PLAN = { baseName: 'site-plan', maxPixels: LIMITS.sitePlanPixels, quality: 78 };
 
-async function convertImage(sourceBytes, { baseName, maxPixels, webpOptions }) {
+async function convertImage(sourceBytes, { baseName, maxPixels, quality }) {
+  // Loaded on first use: most builds convert no image.
+  const sharp = require('sharp');
   try {
     const image = sharp(sourceBytes, { autoOrient: true });
     const { format, autoOrient: sourceSize } = await image.metadata();
@@ -22,7 +20,7 @@ async function convertImage(sourceBytes, { baseName, maxPixels, webpOptions }) {
       .resize({ width: maxPixels, height: maxPixels, fit: 'inside', withoutEnlargement })
       // Dark lines on a transparent background would vanish in the app's dark theme.
       .flatten({ background: BRAND_COLORS.white })
-      .webp(webpOptions)
+      .webp({ quality })
       .toBuffer({ resolveWithObject: true });
     const file = createHashedFile(baseName, 'webp', data);
     const size = { width: info.width, height: info.height };
@@ -36,22 +34,26 @@ async function convertImage(sourceBytes, { baseName, maxPixels, webpOptions }) {
 
 /**
  * Converts source images to WebP in memory. An image is converted once: if `previousConversions`
- * knows its source hash and `outputDirectory` still holds the result, that file is reused.
+ * knows its source hash, the result is read from `outputDirectory` or the app's seed. With
+ * `isDryRun`, such an image needs no file at all.
  */
-export function createImageStore({ previousConversions = {}, outputDirectory }) {
+export function createImageStore({ previousConversions = {}, outputDirectory, isDryRun = false }) {
   const conversions = new Map();
   const files = new Map();
   const readPublishedFile = name =>
-    outputDirectory && name && readHashedFile(outputDirectory, name);
+    (outputDirectory && readHashedFile(outputDirectory, name)) ??
+    readHashedFile(SEED_DIRECTORY, name);
 
   async function addImage(sourceBytes, preset) {
     const key = `${preset.baseName}:${computeSha256(sourceBytes)}`;
-    const publishedFile = readPublishedFile(previousConversions[key]?.name);
-    const { file, conversion } = publishedFile
-      ? { file: publishedFile, conversion: previousConversions[key] }
-      : await convertImage(sourceBytes, preset);
+    const previous = previousConversions[key];
+    const publishedFile = previous && readPublishedFile(previous.name);
+    const { file, conversion } =
+      publishedFile || (previous && isDryRun)
+        ? { file: publishedFile, conversion: previous }
+        : await convertImage(sourceBytes, preset);
     conversions.set(key, conversion);
-    files.set(file.name, file);
+    files.set(conversion.name, file);
     return conversion;
   }
 
@@ -63,7 +65,7 @@ export function createImageStore({ previousConversions = {}, outputDirectory }) 
 
     /** Returns `name` if that earlier image is still available, else undefined. */
     keepPublishedImage(name) {
-      const file = files.get(name) ?? readPublishedFile(name);
+      const file = name && (files.get(name) ?? readPublishedFile(name));
       if (!file) {
         return undefined;
       }

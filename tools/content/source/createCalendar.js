@@ -1,7 +1,7 @@
-import { DateTime } from 'luxon';
-import { DAY_MS, MINUTE_MS } from '../../../src/utils/durations';
+import { DAY_MS } from '../../../src/utils/durations';
 import { InputError } from '../diagnostics';
 import { memoize } from '../utils/collections';
+import { createZoneConverter } from './createZoneConverter';
 import { parseDate } from './parseDate';
 import { parseTime } from './parseTime';
 
@@ -17,41 +17,13 @@ export function listDates(startDate, dayCount) {
   );
 }
 
-/**
- * Converts the festival's wall clock to instants. A `wallClockMs` is a local date and time encoded
- * as if it were UTC, so adding a day to it is plain addition; an `epochMs` is a real instant.
- * Time-zone lookups are slow and a programme repeats few values, so they are cached.
- */
+/** Reads the dates and times of the source as the festival's wall clock. */
 export function createCalendar({ timeZone, dayStartsAt, days }) {
   const dayStartMs = parseTime(dayStartsAt);
   // The last night ends on the date after the last day.
   const calendarDates = listDates(days[0], days.length + 1);
 
-  const toDateTime = memoize(epochMs => DateTime.fromMillis(epochMs, { zone: timeZone }));
-  const toWallClock = epochMs => epochMs + toDateTime(epochMs).offset * MINUTE_MS;
-  const fromWallClock = wallClockMs =>
-    DateTime.fromMillis(wallClockMs, { zone: 'utc' }).setZone(timeZone, { keepLocalTime: true });
-  const formatTimestamp = memoize(epochMs =>
-    toDateTime(epochMs).toISO({ suppressMilliseconds: true }),
-  );
-
-  const toEpoch = memoize(wallClockMs => {
-    const dateTime = fromWallClock(wallClockMs);
-    if (toWallClock(dateTime.toMillis()) !== wallClockMs) {
-      throw new InputError(
-        `The clocks skip this time when daylight saving starts in ${timeZone}. Enter another time.`,
-      );
-    }
-    const readings = dateTime.getPossibleOffsets().map(reading => reading.toMillis());
-    if (readings.length > 1) {
-      throw new InputError(
-        `This time occurs twice when daylight saving ends in ${timeZone}. In a start or end ` +
-          `column, write ${readings.map(formatTimestamp).join(' or ')}.`,
-      );
-    }
-    return readings[0];
-  });
-
+  const { toEpoch, toEpochLeniently, toWallClock, formatTimestamp } = createZoneConverter(timeZone);
   const parseCalendarDate = memoize(text => parseDate(text, { days, calendarDates }));
 
   /** Parses a date with a time, and an optional UTC offset, to epoch milliseconds. */
@@ -72,8 +44,8 @@ export function createCalendar({ timeZone, dayStartsAt, days }) {
   }
 
   const range = `${days[0]} to ${days.at(-1)}`;
-  const startMs = fromWallClock(Date.parse(days[0]) + dayStartMs).toMillis();
-  const endMs = fromWallClock(Date.parse(calendarDates.at(-1)) + dayStartMs).toMillis();
+  const startMs = toEpochLeniently(Date.parse(days[0]) + dayStartMs);
+  const endMs = toEpochLeniently(Date.parse(calendarDates.at(-1)) + dayStartMs);
 
   return {
     startMs,

@@ -1,5 +1,4 @@
 import { CsvError, parse } from 'csv-parse/sync';
-import readExcelFile from 'read-excel-file/node';
 import { MINUTE_MS } from '../../../src/utils/durations';
 import { InputError } from '../diagnostics';
 import { findMaxBy } from '../utils/collections';
@@ -47,6 +46,8 @@ function formatSpreadsheetCell(cell) {
 }
 
 async function readSpreadsheetGrid(filePath, table) {
+  // Loaded on first use, to keep the start-up of a CSV build short.
+  const readExcelFile = require('read-excel-file/node');
   const sheets = await readExcelFile(readSourceBytes(filePath)).catch(error => {
     throw new InputError(`Not a readable workbook (${error.message}). Save it again as .xlsx.`);
   });

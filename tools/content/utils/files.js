@@ -20,3 +20,10 @@ export function writeFileWithDirectory(filePath, bytes) {
   fs.mkdirSync(path.dirname(filePath), { recursive: true });
   fs.writeFileSync(filePath, bytes);
 }
+
+/** Keeps a mistyped output path from replacing a file of another type, such as a source table. */
+export function assertExtension(outputFile, extension) {
+  if (path.extname(outputFile).toLowerCase() !== extension) {
+    throw new Error(`The output file must end in ${extension}, received "${outputFile}"`);
+  }
+}
