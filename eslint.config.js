@@ -1,4 +1,5 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const globals = require('globals');
 const importPlugin = require('eslint-plugin-import');
 
 // A feature may import only the features before it.
@@ -111,19 +112,9 @@ module.exports = [
   },
   {
     files: ['bench/**', 'dev/**', 'test/**', 'tools/**', '**/*.test.js', '*.config.js'],
-    languageOptions: { globals: { Buffer: 'readonly', structuredClone: 'readonly' } },
+    languageOptions: { globals: { ...globals.node, ...globals.browser } },
   },
-  {
-    files: TEST_FILES,
-    languageOptions: {
-      globals: {
-        afterAll: 'readonly',
-        afterEach: 'readonly',
-        expect: 'readonly',
-        jest: 'readonly',
-      },
-    },
-  },
+  { files: TEST_FILES, languageOptions: { globals: globals.jest } },
   {
     files: [...APP_FILES, 'dev/**/*.js', 'tools/**/*.js'],
     ignores: TEST_FILES,

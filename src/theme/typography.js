@@ -25,3 +25,9 @@ export const TEXT_STYLES = {
   },
   caption: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 16 },
 };
+
+/** The text scale limit for large type and for chrome that shares a line with other controls. */
+export const COMPACT_MAX_FONT_SCALE = 1.3;
+
+/** The text scale from which side-by-side content is stacked. */
+export const LARGE_FONT_SCALE = 1.4;

@@ -1,0 +1,14 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** The base of every control: a button that dims while pressed. */
+export function Touchable({ role = 'button', style, ...pressableProps }) {
+  return (
+    <Pressable
+      role={role}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });
