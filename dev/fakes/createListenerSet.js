@@ -1,0 +1,13 @@
+export function createListenerSet() {
+  const listeners = new Set();
+
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit: (...values) => [...listeners].forEach(listener => listener(...values)),
+  };
+}

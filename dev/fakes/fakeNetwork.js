@@ -1,0 +1,16 @@
+import { createListenerSet } from './createListenerSet';
+
+export function createFakeNetwork() {
+  const { subscribe, emit } = createListenerSet();
+  let isConnected = true;
+
+  return {
+    getIsConnected: async () => isConnected,
+    subscribe,
+
+    setIsConnected(value) {
+      isConnected = value;
+      emit(value);
+    },
+  };
+}
