@@ -25,18 +25,17 @@ const createCheckedString = (description, isValid) =>
     test: value => isValid(value),
   });
 
-// Ids are object keys in the attendee's records, where "constructor" would match a prototype member.
-export const idSchema = createCheckedString(
-  'an id that is not a JavaScript object member',
-  value => !(value in Object.prototype),
-);
+// Ids and paths become object keys, where "constructor" would match a prototype member.
+const isSafeKey = value => !(value in Object.prototype);
+
+export const idSchema = createCheckedString('an id that is not a reserved word', isSafeKey);
 const timestamp = createCheckedString(
   'an ISO timestamp with an offset',
   value => parseTimestamp(value) !== null,
 );
 const relativePath = createCheckedString(
   `a relative path of at most ${MAX_PATH_LENGTH} letters, digits, "_", "-" and "."`,
-  value => value.length <= MAX_PATH_LENGTH && RELATIVE_PATH_PATTERN.test(value),
+  value => value.length <= MAX_PATH_LENGTH && RELATIVE_PATH_PATTERN.test(value) && isSafeKey(value),
 );
 const sha256 = createCheckedString('a lowercase hex SHA-256', value =>
   /^[0-9a-f]{64}$/.test(value),

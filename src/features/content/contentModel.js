@@ -1,0 +1,70 @@
+import { getDocumentKind, mergeDocuments } from '../../api/feedFiles';
+import { createFestivalDays } from './festivalDays';
+
+function createEvent(record) {
+  return {
+    id: record.id,
+    title: record.title,
+    stageId: record.stageId,
+    category: record.category,
+    startsAt: record.startsAt,
+    endsAt: record.endsAt,
+    startMs: Date.parse(record.startsAt),
+    endMs: Date.parse(record.endsAt),
+    previousStartMs: record.previousStartsAt ? Date.parse(record.previousStartsAt) : null,
+    description: record.description ?? '',
+    imagePath: record.imagePath ?? null,
+    changed: record.changed ?? false,
+    cancelled: record.cancelled ?? false,
+  };
+}
+
+/** Converts a valid JSON file to the app's form, once, so unchanged files keep their objects. */
+export function createDocument(name, value) {
+  return { name, value: getDocumentKind(name) === 'events' ? value.map(createEvent) : value };
+}
+
+function createFestival(manifest, feedFestival, seedFestival) {
+  const { days, notice, ...seedSettings } = seedFestival;
+  const settings = feedFestival ?? seedSettings;
+  return {
+    id: manifest.festivalId,
+    name: settings.name ?? seedSettings.name,
+    timeZone: settings.timeZone ?? seedSettings.timeZone,
+    dayStartsAt: settings.dayStartsAt ?? seedSettings.dayStartsAt,
+    venue: settings.venue ?? null,
+    storeLinks: settings.storeLinks ?? {},
+    notice: settings.notice ?? null,
+    days: settings.days ?? [],
+  };
+}
+
+function indexById(records) {
+  const recordsById = new Map();
+  records.forEach(record => recordsById.set(record.id, record));
+  return recordsById;
+}
+
+/** Builds the read-only model that selectors use. `events` and each day's events are by start. */
+export function createContent({ manifest, documents, seedFestival }) {
+  const feed = mergeDocuments(documents);
+  const festival = createFestival(manifest, feed.festival, seedFestival);
+  const events = feed.events.sort((a, b) => a.startMs - b.startMs);
+
+  return {
+    manifest,
+    festival,
+    days: createFestivalDays(events, festival),
+    events,
+    eventsById: indexById(events),
+    stages: feed.stages,
+    stagesById: indexById(feed.stages),
+    places: feed.places,
+    placesById: indexById(feed.places),
+    siteMap: feed.sitemap,
+    stations: feed.stations,
+    stationsById: indexById(feed.stations),
+    prizes: feed.prizes,
+    infoSections: feed.info,
+  };
+}
