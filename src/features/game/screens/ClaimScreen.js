@@ -1,0 +1,3 @@
+export function ClaimScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MyClaimsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CalendarExportRow() {
+  return null;
+}

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { ListGroup, ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/Sheet';
+import { SPACING } from '../../../theme/metrics';
+import { toggleItem } from '../../../utils/toggleItem';
+import { selectContent } from '../../content/contentSlice';
+
+function StageOptions({ stageIds, onChange }) {
+  const { stages } = useSelector(selectContent);
+
+  return (
+    <ListGroup>
+      {stages.map(stage => {
+        const isChecked = stageIds.includes(stage.id);
+        return (
+          <ListRow
+            key={stage.id}
+            role="checkbox"
+            aria-label={stage.name}
+            aria-checked={isChecked}
+            title={stage.name}
+            trailing={
+              <Icon
+                name={isChecked ? 'check-circle' : 'circle-outline'}
+                size={24}
+                color={isChecked ? 'accentText' : 'textTertiary'}
+              />
+            }
+            onPress={() => onChange(toggleItem(stageIds, stage.id))}
+          />
+        );
+      })}
+    </ListGroup>
+  );
+}
+
+export function StageSheet({ isVisible, stageIds, onChange, onClose }) {
+  const { t } = useTranslation();
+
+  function showAllStages() {
+    onChange([]);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={t('schedule.chooseStages')}
+      onClose={onClose}
+      footer={
+        <View style={styles.buttons}>
+          <Button
+            variant="secondary"
+            label={t('schedule.allStages')}
+            onPress={showAllStages}
+            style={styles.button}
+          />
+          <Button label={t('common.done')} onPress={onClose} style={styles.button} />
+        </View>
+      }
+    >
+      <StageOptions stageIds={stageIds} onChange={onChange} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  button: { flex: 1 },
+});

@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { StorageBanner } from '../features/content/components/StorageBanner';
+import { SPACING } from '../theme/metrics';
+import { createStylesHook } from '../theme/ThemeProvider';
+
+const TAB_ICONS = {
+  Schedule: 'calendar-clock',
+  Map: 'map',
+  Game: 'qrcode-scan',
+  Info: 'information',
+};
+const ACTIVE_ICON_SCALE = 1.18;
+
+function Tab({ name, isActive, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label = t(`common.tabs.${name}`);
+  const color = isActive ? 'accentText' : 'textTertiary';
+  const iconStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: withSpring(isActive ? ACTIVE_ICON_SCALE : 1) }],
+  }));
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isActive}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Animated.View style={iconStyle}>
+        <Icon name={TAB_ICONS[name]} size={22} color={color} />
+      </Animated.View>
+      <View style={[styles.dash, isActive && styles.activeDash]} />
+      <AppText variant="caption" color={color} numberOfLines={1} isCompact>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** A screen hides the bar with the option `tabBarStyle: {display: 'none'}`. */
+export function TabBar({ state, descriptors, navigation, insets }) {
+  const styles = useStyles();
+  const activeRoute = state.routes[state.index];
+
+  function selectTab(route) {
+    // Scroll views listen for this event to return to their top.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name);
+  }
+
+  if (descriptors[activeRoute.key].options.tabBarStyle?.display === 'none') {
+    return null;
+  }
+  return (
+    <View style={styles.container}>
+      <StorageBanner />
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {state.routes.map(route => (
+          <Tab
+            key={route.key}
+            name={route.name}
+            isActive={route === activeRoute}
+            onPress={() => selectTab(route)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  container: { backgroundColor: colors.page },
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.tabBar,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: 10, paddingBottom: SPACING.xs + 2 },
+  dash: { width: 18, height: 3, borderRadius: 2 },
+  activeDash: { backgroundColor: colors.accent },
+}));
