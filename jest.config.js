@@ -39,6 +39,8 @@ module.exports = {
     {
       displayName: 'browser',
       testMatch: ['<rootDir>/test/browser/**/*.test.js'],
+      globalSetup: './test/browser/globalSetup.js',
+      globalTeardown: './test/browser/globalTeardown.js',
     },
   ],
 };
