@@ -9,7 +9,7 @@ import {
   writeFeedFiles,
   writeManifest,
 } from './feed/outputDirectory';
-import { advanceLock, LOCK_BACKUP_FILE_NAME, writeLockFile } from './records/lockFile';
+import { advanceLock, getArchivedLockFileName, writeLockFile } from './records/lockFile';
 import { computeSha256 } from './utils/computeSha256';
 
 function checkStaffPin(staffPin, source, diagnostics) {
@@ -61,7 +61,7 @@ export async function buildFeed({ staffPin, ...options }) {
   // Each write is atomic. In this order, a kill never publishes a missing file or an unsaved secret.
   await writeFeedFiles(outputDirectory, missingFiles);
   if (storedLock && storedLock.festivalId !== lock.festivalId) {
-    writeLockFile(sourceDirectory, storedLock, LOCK_BACKUP_FILE_NAME);
+    writeLockFile(sourceDirectory, storedLock, getArchivedLockFileName(storedLock.festivalId));
   }
   const nextLock = advanceLock(lock, feed, version);
   writeLockFile(sourceDirectory, isUnchanged ? nextLock : { ...nextLock, retiredFiles });

@@ -3,33 +3,15 @@ import { BRAND_COLORS, LIGHT_COLORS } from '../../../src/theme/colors';
 import { PLACE_COLORS } from '../../../src/theme/placeColors';
 import { FONTS } from '../../../src/theme/typography';
 import { truncateText } from '../utils/text';
+import { MARGINS } from './mapLayout';
 import { positionLabels } from './positionLabels';
 import { createTextPath, measureTextWidth } from './svgText';
 
 // All lengths are pixels of the rendered picture.
-const PLAN_LONG_SIDE = 2000;
-const MIN_PICTURE_WIDTH = 1400;
-const MARGINS = { top: 220, right: 70, bottom: 120, left: 120 };
 const BANNER_HEIGHT = 120;
 const GRID_STEP_COUNT = 20;
 const PIN_RADIUS = 13;
 const LABEL = { size: 18, height: 30, padding: 10, maxLength: 32 };
-
-/** Returns the picture's size and the area in it that the plan takes. */
-export function computeMapLayout({ width, height }) {
-  const scale = PLAN_LONG_SIDE / Math.max(width, height);
-  const plan = {
-    x: MARGINS.left,
-    y: MARGINS.top,
-    width: Math.ceil(width * scale),
-    height: Math.ceil(height * scale),
-  };
-  return {
-    plan,
-    width: Math.max(MIN_PICTURE_WIDTH, plan.x + plan.width + MARGINS.right),
-    height: plan.y + plan.height + MARGINS.bottom,
-  };
-}
 
 function createBanner(festivalName, { sourceWidth, sourceHeight }, layout) {
   const style = { y: BANNER_HEIGHT / 2, color: BRAND_COLORS.black };

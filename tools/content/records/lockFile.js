@@ -5,7 +5,6 @@ import { indexById } from '../utils/collections';
 import { readFileIfExists } from '../utils/files';
 
 export const LOCK_FILE_NAME = 'content.lock.json';
-export const LOCK_BACKUP_FILE_NAME = 'content.lock.previous.json';
 
 const IDENTIFIED_KINDS = ['events', 'stages', 'places', 'stations', 'prizes'];
 
@@ -19,10 +18,10 @@ const mapKinds = getRecords =>
  * - `images`: converted images by source hash.
  * - `retiredFiles`: the version at which each outdated feed file was first unused.
  */
-export function createEmptyLock(festivalId, version = 0) {
+export function createEmptyLock(festivalId) {
   return {
     festivalId,
-    version,
+    version: 0,
     published: mergeDocuments([]),
     removed: mapKinds(() => []),
     images: {},
@@ -40,13 +39,18 @@ function isLock(value) {
   );
 }
 
-/** Returns null if there is no lock file. */
-export function readLockFile(sourceDirectory) {
-  const bytes = readFileIfExists(path.join(sourceDirectory, LOCK_FILE_NAME));
+/** An earlier edition's lock is kept, so that undoing a mistyped festival id loses no secret. */
+export function getArchivedLockFileName(festivalId) {
+  return `content.lock.${encodeURIComponent(festivalId)}.json`;
+}
+
+/** Returns null if there is no such lock file. */
+export function readLockFile(sourceDirectory, fileName = LOCK_FILE_NAME) {
+  const bytes = readFileIfExists(path.join(sourceDirectory, fileName));
   try {
-    const lock = bytes && parseJsonFile(LOCK_FILE_NAME, bytes.toString());
+    const lock = bytes && parseJsonFile(fileName, bytes.toString());
     if (bytes && !isLock(lock)) {
-      throw new Error(`File "${LOCK_FILE_NAME}" lacks the version or the records`);
+      throw new Error(`File "${fileName}" lacks the version or the records`);
     }
     return lock;
   } catch (error) {

@@ -3,33 +3,41 @@ import { compareText } from '../utils/collections';
 import { isNearlyEqual } from '../utils/text';
 import { createIdGenerator, matchRecords } from './matchRecords';
 
-// Larger than any distance between two starts, so it only decides after them.
+// Larger than any distance in milliseconds between two starts.
 const LAST_RESORT_DISTANCE = 1e12;
+const TIE_BREAK_FIELDS = [
+  'stageId',
+  'endMs',
+  'title',
+  'description',
+  'category',
+  'imagePath',
+  'cancelled',
+];
 
-const canMatch = (entry, record) => entry.row.isValid || !record.isRemoved;
-
-function measureStartDistance(entry, record) {
-  if (!canMatch(entry, record)) {
+/** Nearest start first, then fewest differences; a removed record only after all published ones. */
+function measureEventDistance(entry, record) {
+  if (record.isRemoved && !entry.row.isValid) {
     return Infinity;
   }
   const startDistance =
     entry.startMs === undefined ? LAST_RESORT_DISTANCE : Math.abs(entry.startMs - record.startMs);
-  const stageDistance = entry.stageId === record.stageId ? 0 : 1;
-  return startDistance + stageDistance + (record.isRemoved ? 2 * LAST_RESORT_DISTANCE : 0);
+  const differenceCount = TIE_BREAK_FIELDS.filter(field => entry[field] !== record[field]).length;
+  return startDistance + differenceCount + (record.isRemoved ? 2 * LAST_RESORT_DISTANCE : 0);
 }
 
 const MATCH_PASSES = [
   {
     getKey: event => `${event.titleKey}\n${event.stageId}\n${event.startMs}`,
-    measureDistance: measureStartDistance,
+    measureDistance: measureEventDistance,
   },
-  { getKey: event => event.titleKey, measureDistance: measureStartDistance },
+  { getKey: event => event.titleKey, measureDistance: measureEventDistance },
   {
     getKey: event => `${event.stageId}\n${event.startMs}`,
     // An invalid row may have lost its title; its slot still says which act it is.
     measureDistance: (entry, record) =>
       !entry.title || isNearlyEqual(entry.title, record.title)
-        ? measureStartDistance(entry, record)
+        ? measureEventDistance(entry, record)
         : Infinity,
   },
 ];
@@ -72,6 +80,7 @@ export function resolveEvents({ source, lock, stageIdsByKey, imageStore }) {
     isRemoved,
     titleKey: normalizeText(record.title),
     startMs: Date.parse(record.startsAt),
+    endMs: Date.parse(record.endsAt),
   });
   const records = [
     ...lock.published.events.map(toCandidate(false)),
@@ -98,7 +107,7 @@ export function resolveEvents({ source, lock, stageIdsByKey, imageStore }) {
       if (!previous || previous.isRemoved) {
         return [];
       }
-      const { isRemoved, titleKey, startMs, ...record } = previous;
+      const { isRemoved, titleKey, startMs, endMs, ...record } = previous;
       return [{ ...record, imagePath: imageStore.keepPublishedImage(record.imagePath) }];
     })
     .sort(

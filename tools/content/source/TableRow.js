@@ -9,6 +9,10 @@ export class TableRow {
     Object.assign(this, { file, number, cells, header, addError });
   }
 
+  hasColumn(column) {
+    return this.header.columnIndexes.has(column);
+  }
+
   getCell(column) {
     return this.cells[this.header.columnIndexes.get(column)] ?? '';
   }
@@ -55,7 +59,9 @@ export class TableRow {
   }
 
   readRequired(column, parse) {
-    if (!this.getLine(column)) {
+    if (!this.hasColumn(column)) {
+      this.reportError(column, 'The row needs this column. Add it to the table.');
+    } else if (!this.getLine(column)) {
       this.reportError(column, `The cell is empty. Enter the ${column}.`);
     }
     return this.readOptional(column, parse);

@@ -4,10 +4,14 @@ import { toKeyword } from '../utils/text';
 
 // Control characters other than tab and line ends, the zero-width space, direction marks and BOM.
 const INVISIBLE_PATTERN = /[^\P{Cc}\t\n\r]|[\u200b\u200e\u200f\ufeff]/gu;
+const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
 const AMBIGUOUS_SEPARATOR_MESSAGE =
   'The separator could mark thousands or decimals. Write the number without it.';
 
 export function cleanText(text) {
+  if (PRINTABLE_ASCII_PATTERN.test(text)) {
+    return text.trim();
+  }
   return text
     .normalize('NFC')
     .replace(INVISIBLE_PATTERN, '')
@@ -33,7 +37,7 @@ export function parseDecimal(text) {
     .replace(/ (?=\d{3}\b)/g, '')
     .replace('−', '-')
     .replace(',', '.');
-  if (!/^[+-]?(\d+\.?\d*|\.\d+)$/.test(numberText)) {
+  if (!/^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d{1,2})?$/i.test(numberText)) {
     throw new InputError('Not a number. Write digits only, such as 25 or 0.25.');
   }
   return Number(numberText);
@@ -69,7 +73,7 @@ export function createOptionParser(aliasesByOption) {
     ),
   );
   return text => {
-    const option = options.get(toKeyword(text) || text);
+    const option = options.get(text) ?? options.get(toKeyword(text));
     if (!option) {
       throw new InputError(
         `Unknown value. Use one of: ${Object.keys(aliasesByOption).join(', ')}.`,

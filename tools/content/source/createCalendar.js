@@ -17,6 +17,12 @@ export function listDates(startDate, dayCount) {
   );
 }
 
+function assertIsNotSerialNumber(text) {
+  if (/^\d{5}([.,]\d+)?$/.test(text)) {
+    throw new InputError("This is a spreadsheet's number for a date. Format the column as dates.");
+  }
+}
+
 /** Reads the dates and times of the source as the festival's wall clock. */
 export function createCalendar({ timeZone, dayStartsAt, days }) {
   const dayStartMs = parseTime(dayStartsAt);
@@ -28,6 +34,7 @@ export function createCalendar({ timeZone, dayStartsAt, days }) {
 
   /** Parses a date with a time, and an optional UTC offset, to epoch milliseconds. */
   function parseDateTime(text) {
+    assertIsNotSerialNumber(text);
     const [, dateText, timeText, offset] = DATE_TIME_PATTERN.exec(text) ?? [];
     if (!dateText || !/\d/.test(dateText)) {
       throw new InputError(`Not a date with a time. Write it as ${days[0]} 20:00.`);
@@ -48,6 +55,8 @@ export function createCalendar({ timeZone, dayStartsAt, days }) {
   const endMs = toEpochLeniently(Date.parse(calendarDates.at(-1)) + dayStartMs);
 
   return {
+    days,
+    dayStartMs,
     startMs,
     endMs,
     formatTimestamp,
@@ -57,6 +66,7 @@ export function createCalendar({ timeZone, dayStartsAt, days }) {
 
     /** Parses a programme day to YYYY-MM-DD. Spreadsheets append midnight to a date. */
     parseDay(text) {
+      assertIsNotSerialNumber(text);
       const day = parseCalendarDate(text.replace(MIDNIGHT_SUFFIX_PATTERN, ''));
       if (!days.includes(day)) {
         throw new InputError(

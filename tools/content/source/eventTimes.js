@@ -6,6 +6,7 @@ import { isTime, parseTime, parseTimeRange } from './parseTime';
 const MAX_OVERNIGHT_HOURS = 18;
 const MAX_GAP_TO_NEXT_START_MS = 3 * HOUR_MS;
 const DEFAULT_DURATION_MS = HOUR_MS;
+const DATE_HEADER_PATTERN = /^dat[ae]/i;
 
 // A date with a time has two groups of digits apart; other text gets the error for a time of day.
 const isMeantAsTime = text => isTime(text) || !/\d[ ,T]+\d/.test(text);
@@ -25,11 +26,25 @@ function resolveEndTime(startMs, endTimeMs, calendar) {
   return calendar.toEpoch(endWallClockMs + DAY_MS);
 }
 
+function readDay(row, calendar) {
+  const isImplied = calendar.days.length === 1 && !row.getLine('day');
+  return isImplied ? calendar.days[0] : row.readRequired('day', calendar.parseDay);
+}
+
 function resolveStartTime(row, column, timeMs, calendar) {
-  const day = row.readRequired('day', calendar.parseDay);
-  return day === undefined || timeMs === undefined
-    ? undefined
-    : row.collectError(column, () => calendar.resolveTime(day, timeMs));
+  const day = readDay(row, calendar);
+  if (day === undefined || timeMs === undefined) {
+    return undefined;
+  }
+  if (timeMs < calendar.dayStartMs && DATE_HEADER_PATTERN.test(row.locate('day').column)) {
+    row.reportError(
+      'day',
+      'After midnight, this could be the calendar date or the night that follows it. Rename the ' +
+        'column to "day" for the night that follows, or write the date and time in "start".',
+    );
+    return undefined;
+  }
+  return row.collectError(column, () => calendar.resolveTime(day, timeMs));
 }
 
 function readStartColumn(row, calendar) {
@@ -67,14 +82,19 @@ function readTimeColumn(row, calendar) {
 
 /** Returns the row's `startMs` and `endMs`; either is undefined if it is missing or invalid. */
 export function readEventTimes(row, calendar) {
-  if (!row.getLine('start') && row.header.columnIndexes.has('time')) {
+  if (!row.getLine('start') && row.hasColumn('time')) {
     return readTimeColumn(row, calendar);
   }
   const startMs = readStartColumn(row, calendar);
-  if (row.getLine('time') && row.isValid && readTimeColumn(row, calendar).startMs !== startMs) {
-    row.reportError('start', 'The time column gives another start. Fill in only one of the two.');
+  const endMs = readEndColumn(row, startMs, calendar);
+  if (!row.getLine('time') || !row.isValid) {
+    return { startMs, endMs };
   }
-  return { startMs, endMs: readEndColumn(row, startMs, calendar) };
+  const range = readTimeColumn(row, calendar);
+  if (row.isValid && (range.startMs !== startMs || (endMs && range.endMs !== endMs))) {
+    row.reportError('time', 'The start and end columns say otherwise. Fill in only one form.');
+  }
+  return range;
 }
 
 /** Gives each event with a missing or zero-length end the next start on its stage, or one hour. */

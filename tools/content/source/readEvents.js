@@ -4,7 +4,7 @@ import { isNearlyEqual } from '../utils/text';
 import { createOptionParser, parseBoolean, parseId } from './cellParsers';
 import { inferMissingEnds, readEventTimes } from './eventTimes';
 import { readEventImages } from './readImages';
-import { readTable, reportDuplicates } from './readTable';
+import { readTable } from './readTable';
 
 const EVENTS_TABLE = {
   name: 'events',
@@ -55,6 +55,20 @@ function readEvent(row, calendar) {
   };
 }
 
+/** Nothing tells which row owns a copied id, so all lose it and are matched by title and slot. */
+function rejectSharedIds(events) {
+  for (const [sourceId, group] of groupBy(events, event => event.sourceId)) {
+    if (sourceId && group.length > 1) {
+      const [firstRow, secondRow] = group.map(event => event.row);
+      for (const event of group) {
+        const otherRow = event.row === firstRow ? secondRow : firstRow;
+        event.row.reportError('id', `Row ${otherRow.number} has the same id. Make it unique.`);
+        event.sourceId = undefined;
+      }
+    }
+  }
+}
+
 /** A stage without a place is allowed, as it can be off the plan; a misspelled one is not. */
 function checkStagePlaces(events, places, diagnostics) {
   const placeKeys = new Set(places.map(place => place.nameKey));
@@ -76,14 +90,16 @@ function checkStagePlaces(events, places, diagnostics) {
 export async function readEvents(context, places) {
   const { calendar, diagnostics, skipInvalidRows } = context;
   const addRowError = skipInvalidRows ? diagnostics.addSkippedRow : diagnostics.addError;
-  const rows = (await readTable(EVENTS_TABLE, context, addRowError)) ?? [];
+  const tableRows = await readTable(EVENTS_TABLE, context, addRowError);
+  const rows = tableRows ?? [];
   const imagePaths = await readEventImages(rows, context);
   const events = rows.map(row => ({ ...readEvent(row, calendar), imagePath: imagePaths.get(row) }));
-  reportDuplicates(events, 'id', event => event.sourceId);
+  rejectSharedIds(events);
   if (places?.length > 0) {
     checkStagePlaces(events, places, diagnostics);
   }
   return {
+    isEventTableEmpty: tableRows?.length === 0,
     events: inferMissingEnds(events.filter(event => event.row.isValid)),
     invalidEvents: events.filter(event => !event.row.isValid),
   };

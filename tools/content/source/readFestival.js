@@ -5,6 +5,7 @@ import { idSchema, OBJECT_SCHEMAS } from '../../../src/api/schemas';
 import { DAY_MS } from '../../../src/utils/durations';
 import { isCalendarDate, isTimeZone } from '../../../src/utils/timestamps';
 import { InputError } from '../diagnostics';
+import { cleanLine } from './cellParsers';
 import { createCalendar, listDates } from './createCalendar';
 import { findSourceFile, readSourceText } from './sourceFiles';
 
@@ -34,9 +35,14 @@ const settingsSchema = createObjectSchema({
     .nullable(),
   bounds: OBJECT_SCHEMAS.sitemap.fields.bounds.test({
     message: 'Expected nwLat above seLat and nwLng below seLng. Check the two corners.',
-    test: bounds => !bounds || (bounds.nwLat > bounds.seLat && bounds.nwLng < bounds.seLng),
+    test: bounds => !(bounds?.nwLat <= bounds?.seLat || bounds?.nwLng >= bounds?.seLng),
   }),
 }).required('Expected an object with the festival settings.');
+
+function describeSyntaxError(error, json) {
+  const position = /at position (\d+)/.exec(error.message)?.[1];
+  return position ? `line ${json.slice(0, position).split('\n').length}` : cleanLine(error.message);
+}
 
 function readSettings(sourceDirectory) {
   const fileName = findSourceFile(sourceDirectory, 'festival', ['.json']);
@@ -48,7 +54,7 @@ function readSettings(sourceDirectory) {
     return JSON.parse(json);
   } catch (error) {
     throw new InputError(
-      `Not valid JSON (${error.message}). Check for a missing or extra comma, and use straight ` +
+      `Not valid JSON (${describeSyntaxError(error, json)}). Check for a missing or extra comma, and use straight ` +
         'quotation marks.',
     );
   }
@@ -89,6 +95,11 @@ async function readNotice(notice, calendar, diagnostics) {
   return { text: notice.text.trim(), expiresAt };
 }
 
+/** The order in which fields were typed must not change the published bytes. */
+function sortKeys(value) {
+  return value ? Object.fromEntries(Object.entries(value).sort()) : undefined;
+}
+
 /** Throws if the settings are invalid, because no table can be read without dates and time zone. */
 export async function readFestival({ sourceDirectory, diagnostics }) {
   const settings = await diagnostics.collectError({ file: FILE_NAME }, () =>
@@ -108,8 +119,16 @@ export async function readFestival({ sourceDirectory, diagnostics }) {
   const notice = await readNotice(settings.notice, calendar, diagnostics);
   return {
     festivalId: id,
-    festival: { name, venue, timeZone, dayStartsAt, days, storeLinks, notice },
-    bounds: settings.bounds,
+    festival: {
+      name: cleanLine(name),
+      venue: venue ? cleanLine(venue) : undefined,
+      timeZone,
+      dayStartsAt,
+      days,
+      storeLinks: sortKeys(storeLinks),
+      notice,
+    },
+    bounds: sortKeys(settings.bounds),
     calendar,
   };
 }

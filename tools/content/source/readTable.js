@@ -10,6 +10,8 @@ import { TableRow } from './TableRow';
 
 const TABLE_EXTENSIONS = ['.csv', '.xlsx', '.tsv'];
 
+const TOTAL_LABELS = ['total', 'totals', 'sum', 'suma', 'razem'];
+
 const hasContent = cell => cleanLine(cell) !== '';
 
 function assertValidHeader({ cells, columnIndexes, missingColumns }) {
@@ -49,6 +51,16 @@ function createRows(grid, header, file, addError) {
     .filter(({ cells }) => cells.some(hasContent) && !isHeaderCopy(cells));
 }
 
+/** Spreadsheet users sum a column under the table; that row is not a prize called "Total". */
+function removeTotalRow(rows, diagnostics) {
+  const [label = '', ...values] = rows.at(-1)?.cells.filter(hasContent) ?? [];
+  if (!TOTAL_LABELS.includes(toKeyword(label)) || !values.every(cell => /^[\d\s.,]+$/.test(cell))) {
+    return rows;
+  }
+  diagnostics.addWarning({ ...rows.at(-1).locate(), message: 'The row of totals is ignored.' });
+  return rows.slice(0, -1);
+}
+
 function checkCellCount(row) {
   const columnCount = row.header.cells.length;
   if (row.cells.slice(columnCount).some(hasContent)) {
@@ -79,7 +91,7 @@ export async function readTable(table, context, addRowError = context.diagnostic
       const header = findHeader(grid, table);
       assertValidHeader(header);
       warnAboutMisspelledColumns(header, table, file, diagnostics);
-      const rows = createRows(grid, header, file, addRowError);
+      const rows = removeTotalRow(createRows(grid, header, file, addRowError), diagnostics);
       if (rows.length > LIMITS[table.limitName]) {
         throw new InputError(
           `The table has ${rows.length} rows, the limit is ${LIMITS[table.limitName]} ` +
