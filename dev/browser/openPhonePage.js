@@ -1,4 +1,4 @@
-const TIMEOUT_MS = 60_000;
+const TIMEOUT_MS = 40_000;
 
 /**
  * Opens the preview as a fresh install in a phone-sized window. `query` holds the page's parameters;

@@ -17,8 +17,9 @@ const ANIMATION_MS = 700;
 const CONCURRENCY = 2;
 
 /**
- * A scene is `{name, query, feedEdits, beforeLoad, run}`, all but `name` optional. It starts from a
- * fresh install; `run` receives the result of `createSceneTools`, plus `editFeed(editsByKind)`.
+ * A scene is `{name, query, feedEdits, beforeLoad, firstRole, run}`, all but `name` optional. Once a
+ * fresh install shows an element of `firstRole`, `run` receives the result of `createSceneTools`,
+ * plus `editFeed(editsByKind)`.
  */
 const SCENES = [
   ...SCHEDULE_SCENES,
@@ -55,7 +56,10 @@ async function takeScreenshot({ browser, url, scene, variantName }) {
     },
   });
 
-  await page.getByRole('heading').first().waitFor();
+  await page
+    .getByRole(scene.firstRole ?? 'tab')
+    .first()
+    .waitFor();
   await scene.run?.({
     ...createSceneTools(page, language),
     editFeed: editsByKind => editFeed(page, url, editsByKind),

@@ -1,7 +1,112 @@
+const LONG_TITLE = 'An evening of very long announcements with many guests, '
+  .repeat(5)
+  .slice(0, 276);
+
+const editEvents = changesByTitle => ({
+  events: events =>
+    events
+      .filter(event => changesByTitle[event.title] !== null)
+      .map(event => ({ ...event, ...changesByTitle[event.title] })),
+});
+
+const LONG_TITLE_EDITS = editEvents({ 'Quiz Night': { title: LONG_TITLE, imagePath: null } });
+
+const CHANGE_EDITS = editEvents({
+  'Paper Satellites': {
+    startsAt: '2027-05-21T20:20:00+02:00',
+    endsAt: '2027-05-21T21:20:00+02:00',
+  },
+  'Mira Volt': { cancelled: true },
+  'Quiz Night': null,
+});
+
+async function starEvents({ press, t }) {
+  for (const title of ['Quiz Night', 'Neon Orchard', 'Mira Volt', 'Paper Satellites']) {
+    await press(t('schedule.star', { title }));
+  }
+}
+
+async function publishChanges(tools) {
+  await starEvents(tools);
+  await tools.editFeed(CHANGE_EDITS);
+  await tools.page.evaluate(() => window.services.clock.advance(5 * 60_000));
+  await tools.page.getByText(tools.t('schedule.changes.banner', { count: 3 })).waitFor();
+}
+
+const searchFor =
+  query =>
+  async ({ page, press, t }) => {
+    await press(t('schedule.search.title'));
+    await page.getByRole('searchbox').fill(query);
+  };
+
+const runSteps =
+  (...steps) =>
+  async tools => {
+    for (const step of steps) {
+      await step(tools);
+    }
+  };
+
+const pressLabel =
+  (key, values) =>
+  ({ press, t }) =>
+    press(t(key, values));
+const openEvent =
+  title =>
+  ({ press }) =>
+    press(new RegExp(`^${title}`));
+const showTimeline = pressLabel('schedule.showTimeline');
+const showStarredOnly = pressLabel('schedule.starredOnly');
+
 export const SCHEDULE_SCENES = [
-  { name: 'sync', beforeLoad: page => page.route('**/feed/manifest.json*', () => {}) },
-  { name: 'schedule', run: ({ openTab }) => openTab('Schedule') },
+  {
+    name: 'sync',
+    firstRole: 'heading',
+    beforeLoad: page => page.route('**/feed/manifest.json*', () => {}),
+  },
+  { name: 'schedule', run: runSteps(pressLabel('common.dismiss'), starEvents) },
   { name: 'schedule-offline', query: { offline: '' } },
-  { name: 'event', run: ({ press }) => press(/^Paper Satellites,/) },
+  { name: 'schedule-night', query: { now: '2027-05-22T00:10:00+02:00' } },
+  { name: 'schedule-long-title', feedEdits: LONG_TITLE_EDITS },
   { name: 'schedule-stages', run: ({ press, t }) => press(new RegExp(`^${t('schedule.stage')}$`)) },
+  { name: 'schedule-starred', run: runSteps(starEvents, showStarredOnly) },
+  { name: 'schedule-no-stars', run: showStarredOnly },
+  {
+    name: 'schedule-no-matches',
+    run: runSteps(starEvents, showStarredOnly, ({ press }) => press(/ 23 /)),
+  },
+  { name: 'schedule-empty-day', feedEdits: { events: () => null } },
+  {
+    name: 'schedule-unpublished',
+    feedEdits: {
+      events: () => null,
+      festival: festival => ({ ...festival, days: [], notice: null }),
+    },
+  },
+  {
+    name: 'schedule-save-failed',
+    async run(tools) {
+      await tools.page.evaluate(() => (window.services.storage.writeError = new Error('ENOSPC')));
+      await tools.press(tools.t('schedule.star', { title: 'Quiz Night' }));
+    },
+  },
+  { name: 'schedule-changed', run: publishChanges },
+  {
+    name: 'changes',
+    run: runSteps(publishChanges, pressLabel('schedule.changes.banner', { count: 3 })),
+  },
+  { name: 'timeline', run: runSteps(pressLabel('common.dismiss'), starEvents, showTimeline) },
+  { name: 'timeline-long-title', feedEdits: LONG_TITLE_EDITS, run: showTimeline },
+  { name: 'search', run: searchFor('') },
+  { name: 'search-results', run: searchFor('mi') },
+  { name: 'search-no-results', run: searchFor('xylophone') },
+  { name: 'event', run: runSteps(searchFor('late deadlines'), openEvent('The Late Deadlines')) },
+  { name: 'event-changed', run: runSteps(publishChanges, openEvent('Paper Satellites')) },
+  {
+    name: 'event-cancelled',
+    query: { offline: '' },
+    run: runSteps(searchFor('silent'), openEvent('Silent Cinema')),
+  },
+  { name: 'event-long-title', feedEdits: LONG_TITLE_EDITS, run: openEvent('An evening') },
 ];

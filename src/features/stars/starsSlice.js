@@ -34,7 +34,6 @@ const starsSlice = createSlice({
 });
 
 export const starsReducer = starsSlice.reducer;
-export const { changesSeen } = starsSlice.actions;
 
 export const selectStars = createEditionSelector(state => state.stars);
 export const selectStar = (state, eventId) => selectStars(state)[eventId];
@@ -64,3 +63,7 @@ export const toggleStar = eventId => (dispatch, getState) =>
       ? eventUnstarred({ festivalId: selectFestivalId(getState()), eventId })
       : starEvent(eventId),
   );
+
+/** `changes` are items of `findUnseenChanges`. */
+export const markChangesSeen = changes => (dispatch, getState) =>
+  dispatch(starsSlice.actions.changesSeen({ festivalId: selectFestivalId(getState()), changes }));
