@@ -1,7 +1,10 @@
 import { FONTS } from '../../../src/theme/typography';
+import { memoize } from '../utils/collections';
 import { loadFont } from './fonts';
 
 const ANCHOR_SHIFTS = { start: 0, middle: 0.5, end: 1 };
+
+const getOutline = memoize(glyph => glyph.path.toSVG());
 
 export function measureTextWidth(text, size, fontName = FONTS.semiBold) {
   const font = loadFont(fontName);
@@ -17,11 +20,13 @@ export function createTextPath(
   const scale = size / font.unitsPerEm;
   const { glyphs, positions, advanceWidth } = font.layout(text);
   const baseline = y + (font.capHeight * scale) / 2;
-  let penX = x - advanceWidth * scale * ANCHOR_SHIFTS[anchor];
+  const left = x - advanceWidth * scale * ANCHOR_SHIFTS[anchor];
+  let penX = 0;
   const outlines = glyphs.map((glyph, index) => {
-    const outline = glyph.path.scale(scale, -scale).translate(penX, baseline).toSVG();
-    penX += positions[index].xAdvance * scale;
+    const outline = `<path transform="translate(${penX})" d="${getOutline(glyph)}"/>`;
+    penX += positions[index].xAdvance;
     return outline;
   });
-  return `<path d="${outlines.join('')}" fill="${color}"/>`;
+  const transform = `translate(${left} ${baseline}) scale(${scale} ${-scale})`;
+  return `<g transform="${transform}" fill="${color}">${outlines.join('')}</g>`;
 }

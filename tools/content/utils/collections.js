@@ -16,7 +16,8 @@ export function indexById(records) {
 }
 
 export function findMaxBy(items, getScore) {
-  return items.reduce((best, item) => (getScore(item) > getScore(best) ? item : best));
+  const scores = items.map(getScore);
+  return items[scores.indexOf(scores.reduce((left, right) => Math.max(left, right)))];
 }
 
 /** Orders by code unit, so the result is the same in every locale. */
