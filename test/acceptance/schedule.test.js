@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, pressButton, pressControl, pullToRefresh } from '../helpers/launchApp';
-import { createEventRecord, createTestFeed } from '../helpers/testFeed';
+import {
+  advanceClock,
+  launchApp,
+  pressButton,
+  pressControl,
+  pullToRefresh,
+} from '../helpers/launchApp';
+import { createFridayTimes } from '../helpers/testContent';
+import { createEventRecord, createTestFeed, toFestivalTimestamp } from '../helpers/testFeed';
 
 test('check 1: an offline first launch shows the seed and the Offline badge', async () => {
   await launchApp({ isConnected: false });
@@ -51,4 +58,150 @@ test('the stage filter lists only the chosen stage', async () => {
 
   expect(await screen.findByText('Mira Volt')).toBeVisible();
   expect(screen.queryByText('Neon Orchard')).toBeNull();
+});
+
+const launchWithEvent = (eventOptions, phoneOptions) =>
+  launchApp({
+    feed: createTestFeed({ events: [createEventRecord(eventOptions)] }),
+    ...phoneOptions,
+  });
+
+describe('rows', () => {
+  test('Now turns to Ended as the minute changes', async () => {
+    const phone = await launchWithEvent(createFridayTimes('20:00', '20:16'));
+    await screen.findByText('Now');
+
+    await advanceClock(phone, 60_000);
+
+    expect(await screen.findByText('Ended')).toBeVisible();
+  });
+
+  test('a cancelled event is struck through', async () => {
+    await launchWithEvent({ cancelled: true });
+
+    expect(await screen.findByText('Neon Orchard')).toHaveStyle({
+      textDecorationLine: 'line-through',
+    });
+  });
+
+  test('a cancelled event keeps its star', async () => {
+    const phone = await launchApp();
+    await pressButton('Star Neon Orchard');
+
+    phone.publish(createTestFeed({ version: 2, events: [createEventRecord({ cancelled: true })] }));
+    await pullToRefresh();
+
+    await screen.findByText('Cancelled');
+    expect(screen.getByRole('button', { name: 'Unstar Neon Orchard' })).toBeVisible();
+  });
+
+  test('an unknown category gets a generic label', async () => {
+    await launchWithEvent({ category: 'circus' });
+
+    expect(await screen.findByText('Main Stage · Event')).toBeVisible();
+  });
+});
+
+describe('time', () => {
+  const NIGHT_TIMES = { start: '2027-05-22 01:00', end: '2027-05-22 02:00' };
+
+  test('at Saturday 00:10 the selected day is Friday', async () => {
+    await launchApp({ now: '2027-05-22 00:10' });
+
+    expect(await screen.findByRole('button', { name: 'Today, Friday 21 May' })).toBeSelected();
+  });
+
+  test('the heading of an event after midnight names its calendar day', async () => {
+    await launchWithEvent(NIGHT_TIMES);
+
+    expect(await screen.findByRole('heading', { name: '01:00 · Saturday' })).toBeVisible();
+  });
+
+  test('the detail of an event after midnight names its calendar day', async () => {
+    await launchWithEvent(NIGHT_TIMES);
+
+    await pressButton(/^Neon Orchard,/);
+
+    expect(await screen.findByText('Saturday 22 May')).toBeVisible();
+  });
+
+  test('a phone in New York shows festival time and says so', async () => {
+    await launchWithEvent(createFridayTimes('20:00', '21:00'), { timeZone: 'America/New_York' });
+
+    expect(await screen.findByRole('button', { name: /20:00–21:00.*Now/ })).toBeVisible();
+    expect(screen.getByText('Times are festival time (Europe/Warsaw)')).toBeVisible();
+  });
+});
+
+describe('empty states', () => {
+  test('a day without events says so', async () => {
+    await launchApp();
+
+    await pressButton('Sunday 23 May');
+
+    expect(await screen.findByText('No events this day')).toBeVisible();
+  });
+
+  test('Starred only without stars explains starring', async () => {
+    await launchApp();
+
+    await pressButton('Starred only');
+
+    expect(await screen.findByText('Star events to see them here')).toBeVisible();
+  });
+
+  test('filters that match nothing can be cleared', async () => {
+    await launchApp();
+    await pressButton('DJ');
+
+    await pressButton('Clear filters');
+
+    expect(await screen.findByText('Neon Orchard')).toBeVisible();
+  });
+
+  test('a feed without days or events says that the line-up is not published', async () => {
+    await launchApp({
+      feed: createTestFeed({
+        events: [],
+        festival: { name: 'Test Days', timeZone: 'UTC', dayStartsAt: '06:00' },
+      }),
+    });
+
+    expect(await screen.findByText('Line-up not published yet')).toBeVisible();
+  });
+});
+
+describe('event detail', () => {
+  test('it names the previous start from the feed', async () => {
+    await launchWithEvent({
+      changed: true,
+      previousStartsAt: toFestivalTimestamp('2027-05-21 19:30'),
+    });
+
+    await pressButton(/^Neon Orchard,/);
+
+    expect(await screen.findByText('Changed · was 19:30')).toBeVisible();
+  });
+
+  test('it says so when a sync removes the open event', async () => {
+    const phone = await launchApp();
+    await pressButton(/^Neon Orchard,/);
+
+    phone.publish(createTestFeed({ version: 2, events: [] }));
+    await advanceClock(phone, 5 * 60_000);
+
+    expect(await screen.findByText('No longer in the programme')).toBeVisible();
+  });
+
+  test('going back keeps the day and the filter', async () => {
+    await launchApp({ now: '2027-05-20 18:00' });
+    await pressButton('Friday 21 May');
+    await pressButton('Concert');
+    await pressButton(/^Neon Orchard,/);
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Friday 21 May' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Concert' })).toBeSelected();
+  });
 });

@@ -1,0 +1,45 @@
+import { editFeed } from '../../dev/screenshots/editFeed';
+import { openPreview } from './openPreview';
+
+const getRow = (page, title) => page.getByRole('button', { name: new RegExp(`^${title},`) });
+
+test('a starred act that the organiser moves shows its new time after an offline restart', async () => {
+  const page = await openPreview({ viewport: { width: 1280, height: 900 } });
+  const app = page.frameLocator('iframe');
+  await app.getByRole('button', { name: 'Search' }).click();
+  await app.getByRole('searchbox').fill('late deadlines');
+  await app.getByRole('button', { name: 'Star The Late Deadlines' }).last().click();
+  await app.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByRole('button', { name: 'Move The Late Deadlines by 1 h' }).click();
+  await app.getByText('1 starred event has changed').waitFor();
+  await page.goto(`${process.env.PREVIEW_URL}?offline`);
+  await app.getByRole('button', { name: 'Starred only' }).click();
+
+  expect(await getRow(app, 'The Late Deadlines').getAttribute('aria-label')).toBe(
+    'The Late Deadlines, 22:15–23:45, Main Stage · Concert, Changed',
+  );
+});
+
+test('the schedule opens at what is on now', async () => {
+  const page = await openPreview();
+
+  const { y } = await getRow(page, 'Neon Orchard').boundingBox();
+
+  expect(y).toBeGreaterThan(150);
+  expect(y).toBeLessThan(700);
+});
+
+test('a sync keeps the scroll position', async () => {
+  const page = await openPreview();
+  const row = getRow(page, 'Paper Satellites');
+  await row.hover();
+  const boxBefore = await row.boundingBox();
+  const cancelAll = events => events.map(event => ({ ...event, cancelled: true }));
+
+  await editFeed(page, process.env.PREVIEW_URL, { events: cancelAll });
+  await page.evaluate(() => window.services.clock.advance(5 * 60_000));
+  await row.getByText('Cancelled').waitFor();
+
+  expect(await row.boundingBox()).toEqual(boxBefore);
+});
