@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceClock,
   launchApp,
@@ -58,6 +58,19 @@ test('the stage filter lists only the chosen stage', async () => {
 
   expect(await screen.findByText('Mira Volt')).toBeVisible();
   expect(screen.queryByText('Neon Orchard')).toBeNull();
+});
+
+test('a long list of stages can be searched', async () => {
+  const stages = Array.from({ length: 12 }, (_, index) => ({
+    id: `s${index}`,
+    name: `Tent ${index}`,
+  }));
+  await launchApp({ feed: createTestFeed({ stages: [...stages, { id: 'main', name: 'Łąka' }] }) });
+  await pressButton('Stage');
+
+  fireEvent.changeText(await screen.findByLabelText('Find a stage'), 'laka');
+
+  expect(screen.getByRole('checkbox')).toHaveAccessibleName('Łąka');
 });
 
 const launchWithEvent = (eventOptions, phoneOptions) =>

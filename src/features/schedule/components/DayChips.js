@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { GUTTER, RADII, SPACING } from '../../../theme/metrics';
@@ -8,10 +8,12 @@ import { createStylesHook } from '../../../theme/ThemeProvider';
 import { useDateFormat } from '../../content/useDateFormat';
 
 const CHIP_MIN_WIDTH = 64;
+const NARROW_SCREEN_WIDTH = 360;
 
 function DayChip({ date, isToday, isSelected, ...touchableProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrowScreen = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const { formatLongDate, formatShortDate, formatShortWeekday } = useDateFormat();
 
   return (
@@ -31,7 +33,11 @@ function DayChip({ date, isToday, isSelected, ...touchableProps }) {
       >
         {isToday ? t('schedule.today') : formatShortWeekday(date)}
       </AppText>
-      <AppText variant="subheading" color={isSelected ? 'accentText' : 'text'} isCompact>
+      <AppText
+        variant={isNarrowScreen ? 'label' : 'subheading'}
+        color={isSelected ? 'accentText' : 'text'}
+        isCompact
+      >
         {formatShortDate(date)}
       </AppText>
     </Touchable>
@@ -78,7 +84,7 @@ const useStyles = createStylesHook(colors => ({
     minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: 6,
+    padding: SPACING.xs,
     borderRadius: RADII.card,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,17 +1,21 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { ListGroup, ListRow } from '../../../components/ListRow';
+import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { SPACING } from '../../../theme/metrics';
+import { normalizeText } from '../../../utils/normalizeText';
 import { toggleItem } from '../../../utils/toggleItem';
 import { selectContent } from '../../content/contentSlice';
 
-function StageOptions({ stageIds, onChange }) {
-  const { stages } = useSelector(selectContent);
+const MIN_SEARCHABLE_STAGE_COUNT = 12;
 
+function StageOptions({ stages, stageIds, onChange }) {
   return (
     <ListGroup>
       {stages.map(stage => {
@@ -35,6 +39,30 @@ function StageOptions({ stageIds, onChange }) {
         );
       })}
     </ListGroup>
+  );
+}
+
+function SearchableStageOptions(optionProps) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const { stages } = useSelector(selectContent);
+  const matchingStages = stages.filter(({ name }) =>
+    normalizeText(name).includes(normalizeText(query.trim())),
+  );
+
+  return (
+    <>
+      {stages.length >= MIN_SEARCHABLE_STAGE_COUNT && (
+        <SearchField label={t('schedule.findStage')} value={query} onChangeText={setQuery} />
+      )}
+      {matchingStages.length > 0 ? (
+        <StageOptions stages={matchingStages} {...optionProps} />
+      ) : (
+        <AppText color="textSecondary" align="center">
+          {t('schedule.noStages')}
+        </AppText>
+      )}
+    </>
   );
 }
 
@@ -63,7 +91,7 @@ export function StageSheet({ isVisible, stageIds, onChange, onClose }) {
         </View>
       }
     >
-      <StageOptions stageIds={stageIds} onChange={onChange} />
+      <SearchableStageOptions stageIds={stageIds} onChange={onChange} />
     </Sheet>
   );
 }

@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StatusBar, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
@@ -11,7 +10,6 @@ import { Page } from '../../../components/Page';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { StackHeader } from '../../../components/StackHeader';
 import { GUTTER, RADII, SPACING } from '../../../theme/metrics';
-import { createStylesHook } from '../../../theme/ThemeProvider';
 import { OfflineBadge } from '../../content/components/OfflineBadge';
 import { StackScreen } from '../../content/components/StackScreen';
 import { selectContent, selectEvent } from '../../content/contentSlice';
@@ -20,6 +18,7 @@ import { selectStar } from '../../stars/starsSlice';
 import { EventArtwork } from '../components/EventArtwork';
 import { EventSummaryCard } from '../components/EventSummaryCard';
 import { StarButton } from '../components/StarButton';
+import { StatusBarScrim } from '../components/StatusBarScrim';
 
 const ARTWORK_HEIGHT_RATIO = 0.37;
 const CARD_OVERLAP = 56;
@@ -45,10 +44,8 @@ function RemovedEvent({ eventId, onBack }) {
 
 function EventDetail({ event, navigation }) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const isFocused = useIsFocused();
   const { height } = useWindowDimensions();
-  const { top, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const isStarred = useSelector(state => Boolean(selectStar(state, event.id)));
   const { stagesById, placesById, siteMap } = useSelector(selectContent);
   const { placeId } = stagesById.get(event.stageId);
@@ -56,7 +53,6 @@ function EventDetail({ event, navigation }) {
 
   return (
     <Page>
-      {isFocused && <StatusBar barStyle="light-content" />}
       <StackHeader
         isOverlay
         badge={<OfflineBadge />}
@@ -78,7 +74,7 @@ function EventDetail({ event, navigation }) {
           )}
         </View>
       </ScrollView>
-      <View style={[styles.statusBarScrim, { height: top }]} />
+      <StatusBarScrim />
       {isOnMap && (
         <Footer>
           <Button
@@ -106,16 +102,8 @@ export function EventDetailScreen({ navigation, route }) {
   );
 }
 
-const useStyles = createStylesHook(colors => ({
+const styles = StyleSheet.create({
   artwork: { borderBottomLeftRadius: RADII.sheet, borderBottomRightRadius: RADII.sheet },
   body: { marginTop: -CARD_OVERLAP, gap: SPACING.md, paddingHorizontal: GUTTER },
   description: { marginTop: SPACING.xs },
-  statusBarScrim: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    backgroundColor: colors.scrim,
-    opacity: 0.6,
-  },
-}));
+});
