@@ -5,7 +5,6 @@ import { contentReducer } from '../features/content/contentSlice';
 import { deviceReducer } from '../features/content/deviceSlice';
 import {
   selectAreRecordsLoaded,
-  selectHasWriteFailed,
   storageReducer,
   writeFinished,
 } from '../features/content/storageSlice';
@@ -13,7 +12,7 @@ import { gameReducer } from '../features/game/gameSlice';
 import { remindersReducer } from '../features/reminders/remindersSlice';
 import { settingsReducer } from '../features/settings/settingsSlice';
 import { starsReducer } from '../features/stars/starsSlice';
-import { createSerialRunner } from '../utils/concurrency';
+import { createCoalescingRunner, createSerialRunner } from '../utils/concurrency';
 import { createRecordStorage } from './createRecordStorage';
 import { createPersistConfig } from './recordFormat';
 
@@ -28,10 +27,15 @@ const rootReducer = combineReducers({
   storage: storageReducer,
 });
 
-/** Thunks receive the services, `i18n`, `persistence` and `runSerially` as their third argument. */
+/**
+ * The third argument of a thunk holds the services, `i18n`, `persistence`, `runCoalesced` and
+ * `runSerially`.
+ */
 export function createAppStore(services, i18n) {
+  // A copy of the state's flag, because a flush writes inside the reducer, where getState throws.
+  let areRecordsLoaded = false;
   const recordStorage = createRecordStorage(services.storage, {
-    canWrite: () => selectAreRecordsLoaded(store.getState()),
+    canWrite: () => areRecordsLoaded,
     onWriteFinished: isSaved => store.dispatch(writeFinished(isSaved)),
   });
   const persistConfig = createPersistConfig(recordStorage);
@@ -41,21 +45,20 @@ export function createAppStore(services, i18n) {
 
     /** Writes pending changes now and resolves to whether the records are in storage. */
     async saveRecords() {
-      if (selectHasWriteFailed(store.getState())) {
-        recordStorage.repeatLastWrite();
-      }
       await persistor.flush();
-      return recordStorage.waitForWrites();
+      return recordStorage.ensureWritten();
     },
 
     /** Reads the records again after a failed read. */
-    reloadRecords() {
-      const rehydrate = result =>
-        store.dispatch({ type: REHYDRATE, key: persistConfig.key, ...result });
-      return persistConfig.getStoredState(persistConfig).then(
-        payload => rehydrate({ payload }),
-        err => rehydrate({ err }),
+    async reloadRecords() {
+      const result = await persistConfig.getStoredState(persistConfig).then(
+        payload => ({ payload }),
+        err => ({ err }),
       );
+      // Another reload or "Clear my data" may have finished first; this result would undo it.
+      if (!areRecordsLoaded) {
+        store.dispatch({ type: REHYDRATE, key: persistConfig.key, ...result });
+      }
     },
   };
 
@@ -64,12 +67,22 @@ export function createAppStore(services, i18n) {
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {
-          extraArgument: { ...services, i18n, persistence, runSerially: createSerialRunner() },
+          extraArgument: {
+            ...services,
+            i18n,
+            persistence,
+            runCoalesced: createCoalescingRunner(),
+            runSerially: createSerialRunner(),
+          },
         },
         // Both development checks walk the whole state, and content holds Maps of thousands of events.
         immutableCheck: false,
         serializableCheck: false,
       }),
+  });
+
+  store.subscribe(() => {
+    areRecordsLoaded = selectAreRecordsLoaded(store.getState());
   });
 
   let persistor;

@@ -27,10 +27,7 @@ export function createRecordStorage(storage, { canWrite, onWriteFinished }) {
     getItem: key => storage.getItem(key),
     setItem,
 
-    /** Resolves to whether the latest value is in storage. */
-    waitForWrites: async () => canWrite() && lastWrite,
-
-    /** Writes the latest value again. */
-    repeatLastWrite: () => lastEntry && setItem(...lastEntry),
+    /** Resolves to whether the latest value is in storage, after one retry of a failed write. */
+    ensureWritten: async () => canWrite() && ((await lastWrite) || setItem(...lastEntry)),
   };
 }

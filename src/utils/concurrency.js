@@ -26,8 +26,29 @@ export function createSerialRunner() {
   const lastRunsByKey = new Map();
 
   return function runSerially(key, task) {
-    const run = (lastRunsByKey.get(key) ?? Promise.resolve()).then(task, task);
+    const startTask = () => task();
+    const run = (lastRunsByKey.get(key) ?? Promise.resolve()).then(startTask, startTask);
     lastRunsByKey.set(key, run);
     return run;
+  };
+}
+
+/**
+ * Returns `runCoalesced(key, task)`, which is `runSerially` for a task that is the same on each
+ * call: calls made while one is waiting share its run, so the queue never exceeds one.
+ */
+export function createCoalescingRunner() {
+  const runSerially = createSerialRunner();
+  const waitingRunsByKey = new Map();
+
+  return function runCoalesced(key, task) {
+    if (!waitingRunsByKey.has(key)) {
+      const run = runSerially(key, () => {
+        waitingRunsByKey.delete(key);
+        return task();
+      });
+      waitingRunsByKey.set(key, run);
+    }
+    return waitingRunsByKey.get(key);
   };
 }
