@@ -27,6 +27,8 @@ export function createFakeClock({ nowMs, timeZone }) {
       };
     },
 
+    yieldToEventLoop: () => new Promise(resolve => setTimeout(resolve, 0)),
+
     /** Lets `durationMs` pass, running each timer at its time. */
     advance(durationMs) {
       const endMs = currentMs + durationMs;

@@ -4,10 +4,10 @@ const DIRECTORY = 'directory';
 
 const getParentPath = path => path.slice(0, path.lastIndexOf('/'));
 
-/** As strict as the phone's. `entries` maps each path to its bytes, or marks it as a directory. */
+/** As strict as iOS, the stricter platform. `entries` maps each path to its bytes, or marks it as a directory. */
 export function createFakeFileSystem(entries = new Map()) {
   function getBytes(path) {
-    if (!entries.has(path)) {
+    if (!entries.has(path) || entries.get(path) === DIRECTORY) {
       throw new Error(`ENOENT: no such file "${path}"`);
     }
     return entries.get(path);

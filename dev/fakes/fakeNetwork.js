@@ -6,7 +6,11 @@ export function createFakeNetwork() {
 
   return {
     getIsConnected: async () => isConnected,
-    subscribe,
+
+    subscribe(listener) {
+      listener(isConnected);
+      return subscribe(listener);
+    },
 
     setIsConnected(value) {
       isConnected = value;

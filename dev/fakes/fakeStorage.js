@@ -13,6 +13,9 @@ export function createFakeStorage(entries = new Map()) {
     },
 
     async setItem(key, value) {
+      if (typeof value !== 'string') {
+        throw new TypeError(`Value for key "${key}" must be a string, received ${typeof value}`);
+      }
       if (storage.writeError) {
         throw storage.writeError;
       }

@@ -7,7 +7,10 @@ export function createAppState() {
   return {
     getIsActive: () => isForegroundState(AppState.currentState),
 
-    /** Calls `listener(isActive)` on each change. Returns the function that unsubscribes. */
+    /**
+     * Calls `listener(isActive)` on each change. iOS repeats true after being inactive, and Android
+     * reports false under a permission prompt. Returns the function that unsubscribes.
+     */
     subscribe(listener) {
       const subscription = AppState.addEventListener('change', state => {
         if (state !== 'inactive') {

@@ -12,5 +12,8 @@ export function createClock() {
       const timer = setTimeout(callback, delayMs);
       return () => clearTimeout(timer);
     },
+
+    /** Resolves in a later task, so that touches and renders run during a long computation. */
+    yieldToEventLoop: () => new Promise(resolve => setTimeout(resolve, 0)),
   };
 }

@@ -9,8 +9,8 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
-import { fromByteArray } from 'react-native-quick-base64';
-import { bufferToString, stringToBuffer } from 'react-native-quick-crypto';
+import { fromByteArray, toByteArray } from 'react-native-quick-base64';
+import { bufferToString } from 'react-native-quick-crypto';
 
 /** Paths are relative to the content directory, because iOS moves the app's container on update. */
 export function createFileSystem() {
@@ -32,7 +32,7 @@ export function createFileSystem() {
     // The library's own UTF-8 mode decodes byte by byte in JavaScript; these conversions are native.
     async readText(path) {
       const base64 = await readFile(resolvePath(path), 'base64');
-      return bufferToString(stringToBuffer(base64, 'base64'), 'utf8');
+      return bufferToString(toByteArray(base64).buffer, 'utf8');
     },
 
     /** `data` is text or a Uint8Array. */

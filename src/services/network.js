@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 
-// isConnected is null while unknown.
-const getIsConnected = state => state.isConnected !== false;
+// Both platforms start with type "unknown" and report it as not connected; only "none" is offline.
+const getIsConnected = state => state.type !== 'none';
 
 export function createNetwork() {
   // Without this, the library polls a Google URL on iOS.
@@ -10,7 +10,10 @@ export function createNetwork() {
   return {
     getIsConnected: () => NetInfo.fetch().then(getIsConnected),
 
-    /** Calls `listener(isConnected)` on each change. Returns the function that unsubscribes. */
+    /**
+     * Calls `listener(isConnected)` at once and on each report, which may repeat the last value.
+     * Returns the function that unsubscribes.
+     */
     subscribe: listener => NetInfo.addEventListener(state => listener(getIsConnected(state))),
   };
 }
