@@ -12,6 +12,13 @@ export const FAULTS = {
   wrongHash: () => request =>
     request.response.end(Buffer.concat([request.bytes, Buffer.from(' ')])),
   noResponse: () => () => {},
+  captivePortal: () => request =>
+    request.response.writeHead(200, { 'Content-Type': 'text/html' }).end('<html>Sign in</html>'),
+  truncatedBody: () => request => request.response.end(request.bytes.subarray(0, -10)),
+  connectionReset: () => request => {
+    request.response.writeHead(200, { 'Content-Length': request.bytes.length });
+    request.response.write(request.bytes.subarray(0, -10), () => request.response.destroy());
+  },
 };
 
 /** Serves `directory` as a static host does, with ETags. `requests` records each request. */
@@ -51,6 +58,12 @@ export function createFeedHandler(directory) {
     requests,
     setFault(fault, fileNamePattern = /./) {
       activeFault = { fault, fileNamePattern };
+    },
+    /** Suspends the matching requests and returns their list. `sendFile` answers one. */
+    suspendRequests(fileNamePattern = /./) {
+      const suspendedRequests = [];
+      activeFault = { fault: request => suspendedRequests.push(request), fileNamePattern };
+      return suspendedRequests;
     },
     clearFault() {
       activeFault = null;

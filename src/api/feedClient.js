@@ -9,6 +9,16 @@ const NOT_MODIFIED = 304;
 // React Native sends cookies unless withCredentials is false.
 const httpClient = axios.create({ withCredentials: false });
 
+function createRequestError(fileName, reason, response) {
+  const error = new Error(`Request for "${fileName}" failed: ${reason}`);
+  return Object.assign(error, { status: response?.status });
+}
+
+function readBytes(fileName, response) {
+  assertWithinLimit('fileBytes', response.data.byteLength, `File "${fileName}"`);
+  return new Uint8Array(response.data);
+}
+
 export function createFeedClient({ feedUrl, clock }) {
   async function requestFile(fileName, options) {
     const controller = new AbortController();
@@ -33,9 +43,7 @@ export function createFeedClient({ feedUrl, clock }) {
       const reason = axios.isCancel(error)
         ? `timeout after ${REQUEST_TIMEOUT_MS} ms`
         : error.message;
-      throw Object.assign(new Error(`Request for "${fileName}" failed: ${reason}`), {
-        status: error.response?.status,
-      });
+      throw createRequestError(fileName, reason, error.response);
     } finally {
       cancelTimeout();
     }
@@ -60,12 +68,21 @@ export function createFeedClient({ feedUrl, clock }) {
       return { manifest, etag: response.headers.etag ?? null };
     },
 
-    /** Resolves to `{bytes, contentType}`. An error has `status` if the server answered. */
-    async fetchFile(fileName) {
-      const response = await requestFile(fileName, { responseType: 'arraybuffer' });
-      const bytes = new Uint8Array(response.data);
-      assertWithinLimit('fileBytes', bytes.length, `File "${fileName}"`);
-      return { bytes, contentType: response.headers['content-type'] ?? '' };
+    /** Resolves to the bytes of a manifest file. The caller checks them against `hash`. */
+    async fetchFile({ name, hash }) {
+      // A hand-written feed reuses file names, for which an HTTP cache would return the old bytes.
+      const response = await requestFile(name, { params: { hash }, responseType: 'arraybuffer' });
+      return readBytes(name, response);
+    },
+
+    /** Resolves to the bytes of an unlisted image. An error has `status` if the server refused. */
+    async fetchImage(imagePath) {
+      const response = await requestFile(imagePath, { responseType: 'arraybuffer' });
+      const contentType = response.headers['content-type'] ?? '';
+      if (contentType.startsWith('text/')) {
+        throw createRequestError(imagePath, `expected an image, received ${contentType}`, response);
+      }
+      return readBytes(imagePath, response);
     },
   };
 }

@@ -3,6 +3,13 @@ import { getDocumentKind } from './feedFiles';
 import { assertWithinLimit } from './limits';
 import { manifestSchema, OBJECT_SCHEMAS, RECORD_SCHEMAS } from './schemas';
 
+// A record takes about 0.2 ms without a JIT compiler, so a batch fits in one frame.
+const RECORDS_PER_BATCH = 64;
+
+// Days are compared as YYYY-MM-DD text, which needs a four-digit year on the days around them too.
+const MIN_YEAR = 1970;
+const MAX_YEAR = 2999;
+
 const COUNT_LIMIT_NAMES = { events: 'eventCount', places: 'placeCount', stations: 'stationCount' };
 
 function assertMatchesSchema(schema, value, subject) {
@@ -48,6 +55,11 @@ function assertEventTimes({ events, festival }) {
   }
   const firstMs = startTimes.reduce((a, b) => Math.min(a, b), Infinity);
   const lastMs = startTimes.reduce((a, b) => Math.max(a, b), -Infinity);
+  if (firstMs < Date.UTC(MIN_YEAR, 0) || lastMs >= Date.UTC(MAX_YEAR + 1, 0)) {
+    throw new Error(
+      `Festival days and event starts must be in the years ${MIN_YEAR} to ${MAX_YEAR}`,
+    );
+  }
   assertWithinLimit('dayCount', Math.floor((lastMs - firstMs) / DAY_MS) + 1, 'Feed');
 }
 
@@ -60,21 +72,36 @@ export function validateManifest(manifest) {
   );
 }
 
-/** Checks one parsed JSON file against the schema of its kind. */
-export function validateDocument({ name, value }) {
+/** Returns the functions that check one parsed JSON file against the schema of its kind. */
+function createDocumentChecks({ name, value }) {
   const kind = getDocumentKind(name);
   const subject = `File "${name}"`;
   if (OBJECT_SCHEMAS[kind]) {
-    assertMatchesSchema(OBJECT_SCHEMAS[kind], value, subject);
-    return;
+    return [() => assertMatchesSchema(OBJECT_SCHEMAS[kind], value, subject)];
   }
   if (!Array.isArray(value)) {
     throw new Error(`${subject}: expected an array of ${kind}`);
   }
   assertRecordCount(kind, value, subject);
-  value.forEach((record, index) =>
-    assertMatchesSchema(RECORD_SCHEMAS[kind], record, `${subject}, index ${index}`),
+  return value.map(
+    (record, index) => () =>
+      assertMatchesSchema(RECORD_SCHEMAS[kind], record, `${subject}, index ${index}`),
   );
+}
+
+/** Checks one parsed JSON file, `{name, value}`. */
+export function validateDocument(file) {
+  createDocumentChecks(file).forEach(runCheck => runCheck());
+}
+
+/** Like `validateDocument`, but awaits `yieldToEventLoop` between batches of records. */
+export async function validateDocumentInBatches(file, yieldToEventLoop) {
+  for (const [index, runCheck] of createDocumentChecks(file).entries()) {
+    if (index > 0 && index % RECORDS_PER_BATCH === 0) {
+      await yieldToEventLoop();
+    }
+    runCheck();
+  }
 }
 
 /** Checks what spans the files of a merged feed: totals, unique ids and references. */

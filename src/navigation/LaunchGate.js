@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { useErrorBoundary } from 'react-error-boundary';
+import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { ErrorScreen } from '../components/ErrorScreen';
 import { Logo } from '../components/Logo';
 import { Page } from '../components/Page';
 import {
@@ -15,7 +16,8 @@ import { selectSnapshot } from '../features/content/contentSlice';
 export function LaunchGate({ children }) {
   const dispatch = useDispatch();
   const { showBoundary } = useErrorBoundary();
-  const isLoaded = useSelector(state => selectSnapshot(state) !== null);
+  const content = useSelector(state => selectSnapshot(state)?.content);
+  const isLoaded = content !== undefined;
 
   useEffect(() => {
     if (!isLoaded) {
@@ -27,7 +29,12 @@ export function LaunchGate({ children }) {
   }, [dispatch, isLoaded, showBoundary]);
 
   if (isLoaded) {
-    return children;
+    // With its own boundary, sync outlives a crash of the screens and can deliver corrected content.
+    return (
+      <ErrorBoundary FallbackComponent={ErrorScreen} resetKeys={[content]}>
+        {children}
+      </ErrorBoundary>
+    );
   }
   return (
     <Page style={styles.page}>

@@ -20,9 +20,9 @@ export function getStoredName({ name, hash }) {
  *   images/     images that the manifest does not list
  */
 export function createContentFileStore({ fileSystem, crypto }) {
-  async function listSizesByName(directory) {
+  async function listSizeEntries(directory) {
     const entries = await fileSystem.listFiles(directory);
-    return new Map(entries.map(({ name, size }) => [name, size]));
+    return entries.map(({ name, size }) => [`${directory}/${name}`, size]);
   }
 
   async function getLastSequence() {
@@ -57,9 +57,18 @@ export function createContentFileStore({ fileSystem, crypto }) {
   return {
     getLivePath: file => `${FILES}/${getStoredName(file)}`,
     getDownloadPath: file => `${DOWNLOADS}/${getStoredName(file)}`,
-    listLiveFiles: () => listSizesByName(FILES),
-    listDownloads: () => listSizesByName(DOWNLOADS),
     createDirectories: () => Promise.all(DIRECTORIES.map(fileSystem.createDirectory)),
+
+    /** Resolves to the size of each live and downloaded manifest file. */
+    listSizesByPath: async () =>
+      new Map([...(await listSizeEntries(FILES)), ...(await listSizeEntries(DOWNLOADS))]),
+
+    /** Resolves to false if the file at `path` is missing, unreadable or has another hash. */
+    isFileIntact: (path, hash) =>
+      fileSystem.computeSha256(path).then(
+        actualHash => actualHash === hash,
+        () => false,
+      ),
 
     /** Resolves to `{manifest, etag}`, or to null before the first sync. */
     async readLiveManifest() {

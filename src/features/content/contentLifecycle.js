@@ -1,7 +1,12 @@
 import { MINUTE_MS } from '../../utils/durations';
 import { floorTo } from '../../utils/zonedTime';
 import { minuteChanged } from './clockSlice';
-import { connectionChanged, selectIsConnected, snapshotLoaded } from './contentSlice';
+import {
+  connectionChanged,
+  selectIsConnected,
+  selectIsOffline,
+  snapshotLoaded,
+} from './contentSlice';
 import { loadLocalSnapshot } from './contentSnapshot';
 import { firstLaunchCompleted, installIdAssigned, selectDevice } from './deviceSlice';
 import { selectAreRecordsLoaded } from './storageSlice';
@@ -68,7 +73,9 @@ export const startSyncTriggers =
 
     function resumePolling() {
       const elapsedMs = clock.now() - Date.parse(selectDevice(getState()).lastSyncAt);
-      if (elapsedMs >= 0 && elapsedMs <= SYNC_INTERVAL_MS) {
+      const isRecent = elapsedMs >= 0 && elapsedMs <= SYNC_INTERVAL_MS;
+      // Going to the background makes a running sync fail, which would leave the Offline badge on.
+      if (isRecent && !selectIsOffline(getState())) {
         scheduleSync(SYNC_INTERVAL_MS - elapsedMs);
       } else {
         syncNow();
@@ -76,7 +83,7 @@ export const startSyncTriggers =
     }
 
     const unsubscribeAppState = appState.subscribe(isActive =>
-      isActive ? resumePolling() : cancelTimer(),
+      isActive ? resumePolling() : cancelTimer?.(),
     );
     const unsubscribeNetwork = network.subscribe(isConnected => {
       const wasConnected = selectIsConnected(getState());

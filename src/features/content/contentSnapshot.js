@@ -1,64 +1,73 @@
-import { getDocumentKind, parseJsonFile } from '../../api/feedFiles';
+import { parseJsonFile } from '../../api/feedFiles';
 import { createContentFileStore, getStoredName } from './contentFileStore';
 import { createContent, createDocument } from './contentModel';
-import { getKnownFiles, isSeedNewer } from './manifestRules';
+import { getDocumentFiles, getImageFiles, isSeedNewer } from './manifestRules';
 import { findSeedFile, readSeedFestival } from './seedContent';
 
 /*
  * A snapshot is one whole version of the content:
- *   content       the model that selectors read
- *   imageSources  `Image` sources by image path
- *   storedFiles   the verified files on disk by stored name, each a `{document}` or `{imageSource}`
- *   etag          of the manifest, or null
- *   isStoredWhole false for the seed and when an image is missing: the next sync checks every file
+ *   content        the model that selectors read
+ *   documents      the parsed JSON files by stored name, which the next sync reuses
+ *   imageSources   `Image` sources by image path
+ *   etag           of the manifest, or null
+ *   isStoredWhole  false for the seed and when an image is missing: the next sync checks every file
  * It is frozen so that Immer does not walk thousands of events when it enters the store.
  */
 
-export function getDocuments(manifest, storedFiles) {
-  return manifest.files
-    .filter(file => getDocumentKind(file.name))
-    .map(file => storedFiles.get(getStoredName(file)).document);
+/** Returns the values of `documents` in the order of `manifest`. */
+export function listDocuments(manifest, documents) {
+  return getDocumentFiles(manifest).map(file => documents.get(getStoredName(file)));
 }
 
-export async function createStoredSnapshot(services, { manifest, etag, storedFiles }) {
-  const { seed } = services;
-  const listedImages = getKnownFiles(manifest)
-    .filter(file => !getDocumentKind(file.name))
-    .map(file => [
-      file.name,
-      storedFiles.get(getStoredName(file))?.imageSource ?? findSeedFile(seed, file)?.imageSource,
-    ]);
+export function buildContent(seed, manifest, documents) {
+  return createContent({
+    manifest,
+    documents: listDocuments(manifest, documents),
+    seedFestival: readSeedFestival(seed),
+  });
+}
 
+/** Resolves to the snapshot of `content`, whose manifest is live on disk. */
+export async function createStoredSnapshot(services, { content, documents, etag }) {
+  const { fileSystem, seed } = services;
+  const { manifest } = content;
+  const fileStore = createContentFileStore(services);
+
+  async function findImageSource(file) {
+    const path = fileStore.getLivePath(file);
+    return (await fileStore.isFileIntact(path, file.hash))
+      ? { uri: fileSystem.getFileUri(path) }
+      : findSeedFile(seed, file)?.imageSource;
+  }
+
+  const listedImages = await Promise.all(
+    getImageFiles(manifest).map(async file => [file.name, await findImageSource(file)]),
+  );
   return Object.freeze({
-    content: createContent({
-      manifest,
-      documents: getDocuments(manifest, storedFiles),
-      seedFestival: readSeedFestival(seed),
-    }),
+    content,
+    documents,
     imageSources: {
       ...(manifest.festivalId === seed.manifest.festivalId ? seed.images : {}),
-      ...(await createContentFileStore(services).listImageSources(manifest.festivalId)),
+      ...(await fileStore.listImageSources(manifest.festivalId)),
       ...Object.fromEntries(listedImages),
     },
-    storedFiles,
     etag,
     isStoredWhole: listedImages.every(([, imageSource]) => imageSource),
   });
 }
 
-function createSeedSnapshot(seed) {
-  const documents = seed.manifest.files
-    .filter(({ name }) => getDocumentKind(name))
-    .map(({ name }) => createDocument(name, parseJsonFile(name, seed.texts[name])));
+function createDocumentEntry(file, text) {
+  return [getStoredName(file), createDocument(file.name, parseJsonFile(file.name, text))];
+}
 
+function createSeedSnapshot(seed) {
+  const documents = new Map(
+    getDocumentFiles(seed.manifest).map(file => createDocumentEntry(file, seed.texts[file.name])),
+  );
   return Object.freeze({
-    content: createContent({
-      manifest: seed.manifest,
-      documents,
-      seedFestival: readSeedFestival(seed),
-    }),
+    content: buildContent(seed, seed.manifest, documents),
+    documents,
     imageSources: seed.images,
-    storedFiles: new Map(),
     etag: null,
     isStoredWhole: false,
   });
@@ -73,27 +82,20 @@ async function loadStoredSnapshot(services) {
     return null;
   }
 
-  const liveNames = await fileStore.listLiveFiles();
-  const storedFiles = new Map();
-
   // A matching hash proves that the file passed validation when it was downloaded.
-  async function loadFile(file) {
+  async function readDocumentEntry(file) {
     const path = fileStore.getLivePath(file);
-    const isIntact =
-      liveNames.has(getStoredName(file)) && (await fileSystem.computeSha256(path)) === file.hash;
-    if (getDocumentKind(file.name)) {
-      if (!isIntact) {
-        throw new Error(`Stored file "${file.name}" is missing or damaged`);
-      }
-      const value = parseJsonFile(file.name, await fileSystem.readText(path));
-      storedFiles.set(getStoredName(file), { document: createDocument(file.name, value) });
-    } else if (isIntact) {
-      storedFiles.set(getStoredName(file), { imageSource: { uri: fileSystem.getFileUri(path) } });
+    if (!(await fileStore.isFileIntact(path, file.hash))) {
+      throw new Error(`Stored file "${file.name}" is missing or damaged`);
     }
+    return createDocumentEntry(file, await fileSystem.readText(path));
   }
 
-  await Promise.all(getKnownFiles(live.manifest).map(loadFile));
-  return createStoredSnapshot(services, { ...live, storedFiles });
+  const documents = new Map(
+    await Promise.all(getDocumentFiles(live.manifest).map(readDocumentEntry)),
+  );
+  const content = buildContent(seed, live.manifest, documents);
+  return createStoredSnapshot(services, { content, documents, etag: live.etag });
 }
 
 /** Resolves to the stored content, or to the seed if that is absent, older or damaged. */

@@ -25,7 +25,12 @@ const deviceSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(snapshotLoaded, (state, { payload: snapshot }) => {
-        state.contentVersion = snapshot.content.manifest.version;
+        const { version } = snapshot.content.manifest;
+        // After a fallback to the seed, the last sync no longer dates what is shown.
+        if (version < state.contentVersion) {
+          state.lastSyncAt = null;
+        }
+        state.contentVersion = version;
       })
       .addCase(syncSucceeded, (state, { payload }) => {
         state.lastSyncAt = payload.syncedAt;

@@ -1,6 +1,14 @@
 import { createFeedClient } from '../../api/feedClient';
 import { createContentFileStore } from './contentFileStore';
-import { imageDownloaded, selectContent, selectImageSource } from './contentSlice';
+import {
+  imageDownloaded,
+  selectContent,
+  selectFestivalId,
+  selectImageSource,
+} from './contentSlice';
+
+// One image can be too large to arrive in time; several failures mean the network or the disk.
+const MAX_FAILURE_COUNT = 3;
 
 /** The distinct images that `content` names: the site plan, then event images by start. */
 export function getImagePaths({ siteMap, events }) {
@@ -8,34 +16,36 @@ export function getImagePaths({ siteMap, events }) {
   return [...imagePaths].filter(Boolean);
 }
 
-async function downloadImage(services, festivalId, imagePath) {
-  const { bytes, contentType } = await createFeedClient(services).fetchFile(imagePath);
-  if (contentType.startsWith('text/')) {
-    throw new Error(`Expected an image for "${imagePath}", received ${contentType}`);
+const downloadImage = imagePath => async (dispatch, getState, services) => {
+  const festivalId = selectFestivalId(getState());
+  const bytes = await createFeedClient(services).fetchImage(imagePath);
+  const imageSource = await createContentFileStore(services).saveImage(
+    festivalId,
+    imagePath,
+    bytes,
+  );
+  if (selectFestivalId(getState()) === festivalId) {
+    dispatch(imageDownloaded({ imagePath, imageSource }));
   }
-  return createContentFileStore(services).saveImage(festivalId, imagePath, bytes);
-}
+};
 
 /** Downloads the images that are not on the phone yet. The next sync retries what is left. */
-export const downloadImages = () => (dispatch, getState, services) =>
-  services.runSerially('content/downloadImages', async () => {
-    const content = selectContent(getState());
-    const isContentCurrent = () => selectContent(getState()) === content;
+export const downloadImages =
+  () =>
+  (dispatch, getState, { runCoalesced }) =>
+    runCoalesced('content/downloadImages', async () => {
+      const content = selectContent(getState());
+      let failureCount = 0;
 
-    for (const imagePath of getImagePaths(content)) {
-      if (!isContentCurrent() || selectImageSource(getState(), imagePath)) {
-        continue;
-      }
-      try {
-        const imageSource = await downloadImage(services, content.festival.id, imagePath);
-        if (selectContent(getState()).festival.id === content.festival.id) {
-          dispatch(imageDownloaded({ imagePath, imageSource }));
-        }
-      } catch (error) {
-        // An HTTP status concerns one image; any other failure would repeat for the rest.
-        if (!error.status) {
+      for (const imagePath of getImagePaths(content)) {
+        if (selectContent(getState()) !== content || failureCount === MAX_FAILURE_COUNT) {
           return;
         }
+        if (!selectImageSource(getState(), imagePath)) {
+          await dispatch(downloadImage(imagePath)).catch(error => {
+            // A refusal by the server concerns that image only.
+            failureCount += error.status ? 0 : 1;
+          });
+        }
       }
-    }
-  });
+    });

@@ -2,15 +2,17 @@ import { getDocumentKind } from '../../api/feedFiles';
 
 const IMAGE_EXTENSION_PATTERN = /\.(jpe?g|png|webp)$/i;
 
-/** The manifest files that the app uses: known JSON kinds and images. */
-export function getKnownFiles(manifest) {
-  return manifest.files.filter(
-    ({ name }) => getDocumentKind(name) || IMAGE_EXTENSION_PATTERN.test(name),
-  );
+/** The JSON files of a known kind. Files that are neither these nor images are ignored. */
+export function getDocumentFiles(manifest) {
+  return manifest.files.filter(({ name }) => getDocumentKind(name));
+}
+
+export function getImageFiles(manifest) {
+  return manifest.files.filter(({ name }) => IMAGE_EXTENSION_PATTERN.test(name));
 }
 
 /** Keeps the known fields of a remote manifest. An absent `festivalId` means the seed's. */
-export function normalizeManifest(manifest, seedManifest) {
+function normalizeManifest(manifest, seedManifest) {
   return {
     festivalId: manifest.festivalId ?? seedManifest.festivalId,
     version: manifest.version,
@@ -29,6 +31,12 @@ export function isOlderVersion(manifest, otherManifest) {
   return (
     manifest.festivalId === otherManifest.festivalId && manifest.version < otherManifest.version
   );
+}
+
+/** The manifest to use for `remoteManifest`: itself, or the seed's if that is a later version. */
+export function resolveManifest(remoteManifest, seedManifest) {
+  const manifest = normalizeManifest(remoteManifest, seedManifest);
+  return isOlderVersion(manifest, seedManifest) ? seedManifest : manifest;
 }
 
 export function isSeedNewer(seedManifest, storedManifest) {

@@ -11,14 +11,14 @@ import {
 } from './contentSlice';
 import { downloadImages, getImagePaths } from './downloadImages';
 import { downloadSnapshot } from './downloadSnapshot';
-import { areManifestsEqual, isOlderVersion, normalizeManifest } from './manifestRules';
+import { areManifestsEqual, isOlderVersion, resolveManifest } from './manifestRules';
 
 const applyRemoteManifest = () => async (dispatch, getState, services) => {
   const current = selectSnapshot(getState());
   const remote = await createFeedClient(services).fetchManifest(
     current.isStoredWhole ? current.etag : null,
   );
-  const manifest = remote && normalizeManifest(remote.manifest, services.seed.manifest);
+  const manifest = remote && resolveManifest(remote.manifest, services.seed.manifest);
   if (!manifest || isOlderVersion(manifest, current.content.manifest)) {
     return false;
   }
@@ -31,7 +31,7 @@ const applyRemoteManifest = () => async (dispatch, getState, services) => {
   const snapshot = await downloadSnapshot(services, {
     manifest,
     etag: remote.etag,
-    currentFiles: current.storedFiles,
+    currentDocuments: current.documents,
     onProgress: progress => isUnchanged || dispatch(syncProgressed(progress)),
   });
   // Keeping the content object of an unchanged manifest avoids re-rendering every screen.
@@ -45,11 +45,11 @@ const applyRemoteManifest = () => async (dispatch, getState, services) => {
   return !isUnchanged;
 };
 
-/** Resolves to 'updated', 'unchanged', 'offline' or 'failed'. Calls run one after another. */
+/** Resolves to 'updated', 'unchanged', 'offline' or 'failed'. One sync runs at a time. */
 export const syncContent =
   () =>
-  (dispatch, getState, { clock, runSerially }) =>
-    runSerially('content/sync', async () => {
+  (dispatch, getState, { clock, runCoalesced }) =>
+    runCoalesced('content/sync', async () => {
       if (!selectIsConnected(getState())) {
         return 'offline';
       }
