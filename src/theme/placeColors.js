@@ -10,3 +10,26 @@ export const PLACE_COLORS = {
   prizeDesk: '#BE185D',
   other: '#5F6368',
 };
+
+/** The same hues, light enough for an icon on a dark card. */
+export const PLACE_COLORS_ON_DARK = {
+  stage: '#B69CFF',
+  food: '#FB923C',
+  info: '#64B5F6',
+  medical: '#FF6B60',
+  toilet: '#2DD4BF',
+  entry: '#2ED573',
+  station: '#FFCC00',
+  prizeDesk: '#F472B6',
+  other: '#A0AAB5',
+};
+
+/** Colors drawn on the site plan, which is the same picture in both themes. */
+export const MAP_COLORS = {
+  ground: '#DCEDC8',
+  nightTint: 'rgba(0, 0, 0, 0.38)',
+  pinRim: '#FFFFFF',
+  pinShadow: 'rgba(0, 0, 0, 0.35)',
+  position: '#1A73E8',
+  accuracy: 'rgba(26, 115, 232, 0.22)',
+};

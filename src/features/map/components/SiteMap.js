@@ -1,0 +1,122 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, MIN_TOUCH_TARGET, SPACING } from '../../../theme/metrics';
+import { createStylesHook } from '../../../theme/ThemeProvider';
+import { OfflineBadge } from '../../content/components/OfflineBadge';
+import { createFrame, getAreaCenter, zoomCamera } from '../camera/cameraMath';
+import { useCamera } from '../camera/useCamera';
+import { useCameraTarget } from '../camera/useCameraTarget';
+import { usePlanImage } from '../usePlanImage';
+import { CategoryToggles } from './CategoryToggles';
+import { MapButtons } from './MapButtons';
+import { MapCanvas } from './MapCanvas';
+import { PlanBanner } from './PlanBanner';
+
+const TOGGLE_ROW_HEIGHT = MIN_TOUCH_TARGET + SPACING.xs;
+
+function MeasuredSiteMap({
+  siteMap,
+  viewport,
+  selection,
+  locateMe,
+  sheetTop,
+  isFullScreen,
+  onToggleFullScreen,
+}) {
+  const styles = useStyles();
+  const safeArea = useSafeAreaInsets();
+  const planImage = usePlanImage(siteMap);
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const controlsHeight = isFullScreen ? safeArea.top : TOGGLE_ROW_HEIGHT;
+  const top = controlsHeight + (planImage.problem ? bannerHeight : 0);
+  const bottom = isFullScreen ? safeArea.bottom : 0;
+
+  const frame = useMemo(
+    () =>
+      createFrame({ siteMap, viewport, insets: { top, bottom }, sheetTop: sheetTop - viewport.y }),
+    [bottom, sheetTop, siteMap, top, viewport],
+  );
+  const camera = useCamera(frame);
+  const { selectedPlace, target } = selection;
+  useCameraTarget({ camera, frame, target, isLocked: Boolean(selectedPlace) });
+
+  function zoomBy(factor) {
+    camera.animateTo(zoomCamera(frame, camera.getDestination(), factor, getAreaCenter(frame)));
+  }
+
+  return (
+    <>
+      <MapCanvas
+        frame={frame}
+        camera={camera}
+        planImage={planImage}
+        places={selection.shownPlaces}
+        selectedPlace={selectedPlace}
+        dot={locateMe.dot}
+        onOpenPlace={selection.openPlace}
+      />
+      <View style={styles.topControls}>
+        {isFullScreen ? (
+          <View style={[styles.badgeRow, { paddingTop: safeArea.top + SPACING.sm }]}>
+            <OfflineBadge />
+          </View>
+        ) : (
+          <CategoryToggles
+            hiddenCategories={selection.hiddenCategories}
+            firstCategory={selection.requestedCategory}
+            onChange={selection.setHiddenCategories}
+          />
+        )}
+        {planImage.problem && (
+          <View onLayout={event => setBannerHeight(event.nativeEvent.layout.height)}>
+            <PlanBanner planImage={planImage} />
+          </View>
+        )}
+      </View>
+      {!selectedPlace && (
+        <MapButtons
+          bottomInset={bottom}
+          isFullScreen={isFullScreen}
+          locateMe={locateMe}
+          onZoom={zoomBy}
+          onToggleFullScreen={onToggleFullScreen}
+        />
+      )}
+    </>
+  );
+}
+
+/**
+ * The map with its controls. `selection` and `locateMe` are the results of `useMapSelection` and
+ * `useLocateMe`; `sheetTop` is where the place sheet starts in the window, or Infinity.
+ */
+export function SiteMap(props) {
+  const styles = useStyles();
+  const [viewport, setViewport] = useState(null);
+
+  function measureViewport({ nativeEvent: { layout } }) {
+    // A hidden tab can report an empty layout.
+    if (layout.width > 0 && layout.height > 0) {
+      setViewport(layout);
+    }
+  }
+
+  return (
+    <View testID="map-viewport" onLayout={measureViewport} style={styles.viewport}>
+      {viewport && <MeasuredSiteMap viewport={viewport} {...props} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(() => ({
+  viewport: { flex: 1 },
+  topControls: {
+    position: 'absolute',
+    top: SPACING.xs,
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+  },
+  badgeRow: { alignItems: 'center', paddingHorizontal: GUTTER, pointerEvents: 'none' },
+}));
