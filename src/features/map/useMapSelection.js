@@ -27,7 +27,13 @@ export function useMapSelection() {
     setTarget({ points: [place], zoom });
   }, []);
   const closePlace = useCallback(() => setSelection(null), []);
-  const showPoint = useCallback(point => setTarget({ points: [point], zoom: 'in' }), []);
+
+  function showPoint(point) {
+    // An open sheet keeps its own pin in view.
+    if (!selectedPlace) {
+      setTarget({ points: [point], zoom: 'in' });
+    }
+  }
 
   useEffect(() => {
     if (!placeId && !category) {

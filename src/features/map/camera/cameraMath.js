@@ -19,9 +19,11 @@ const LEVELS_PER_DOUBLING = 4;
 export function createFrame({ siteMap, viewport, insets, sheetTop = Infinity }) {
   const { widthPx: planWidth, heightPx: planHeight } = siteMap;
   const { width, height } = viewport;
-  const minBottom = insets.top + MIN_AREA_HEIGHT;
-  const openBottom = Math.max(minBottom, height - insets.bottom);
-  const minScale = Math.min(width / planWidth, (openBottom - insets.top) / planHeight);
+  // The bottom buttons leave gaps, so the whole plan may reach behind them.
+  const minScale = Math.min(
+    width / planWidth,
+    Math.max(MIN_AREA_HEIGHT, height - insets.top) / planHeight,
+  );
 
   return {
     planWidth,
@@ -29,7 +31,7 @@ export function createFrame({ siteMap, viewport, insets, sheetTop = Infinity }) 
     width,
     height,
     top: insets.top,
-    bottom: Math.max(minBottom, Math.min(openBottom, sheetTop)),
+    bottom: Math.max(insets.top + MIN_AREA_HEIGHT, Math.min(height - insets.bottom, sheetTop)),
     minScale,
     maxScale: Math.max(minScale * MIN_ZOOM_RANGE, DETAIL_SCALE),
   };

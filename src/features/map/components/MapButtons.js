@@ -1,52 +1,67 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
+import { ICON_BUTTON_SIZE, IconButton } from '../../../components/IconButton';
 import { GUTTER, RADII, SPACING } from '../../../theme/metrics';
-import { useTheme } from '../../../theme/ThemeProvider';
+import { createStylesHook, useTheme } from '../../../theme/ThemeProvider';
+
+export const BUTTON_ROW_HEIGHT = ICON_BUTTON_SIZE + SPACING.md;
 
 const ZOOM_FACTOR = 1.6;
 
 function SearchingNote() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const styles = useStyles();
 
   return (
-    <Card aria-live="polite" style={styles.note}>
+    <View aria-live="polite" style={[styles.pill, styles.note]}>
       <ActivityIndicator size="small" color={colors.info} />
       <AppText variant="label" isCompact>
         {t('map.locating')}
       </AppText>
-    </Card>
+    </View>
   );
 }
 
-/** The round buttons, within reach of a thumb. `locateMe` is the result of `useLocateMe`. */
+function ZoomButtons({ onZoom }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.pill, styles.zoomButtons]}>
+      <IconButton
+        variant="plain"
+        icon="minus"
+        label={t('map.zoomOut')}
+        onPress={() => onZoom(1 / ZOOM_FACTOR)}
+      />
+      <View style={styles.divider} />
+      <IconButton
+        variant="plain"
+        icon="plus"
+        label={t('map.zoomIn')}
+        onPress={() => onZoom(ZOOM_FACTOR)}
+      />
+    </View>
+  );
+}
+
+/** The buttons along the bottom edge. `locateMe` is the result of `useLocateMe`. */
 export function MapButtons({ bottomInset, isFullScreen, locateMe, onZoom, onToggleFullScreen }) {
   const { t } = useTranslation();
+  const styles = useStyles();
 
   return (
     <View style={[styles.area, { bottom: bottomInset + SPACING.md }]}>
       {locateMe.isSearching && <SearchingNote />}
-      <View style={styles.buttons}>
+      <View style={styles.row}>
+        <ZoomButtons onZoom={onZoom} />
         <IconButton
           variant="raised"
           icon={isFullScreen ? 'fullscreen-exit' : 'fullscreen'}
           label={isFullScreen ? t('map.exitFullScreen') : t('map.fullScreen')}
           onPress={onToggleFullScreen}
-        />
-        <IconButton
-          variant="raised"
-          icon="plus"
-          label={t('map.zoomIn')}
-          onPress={() => onZoom(ZOOM_FACTOR)}
-        />
-        <IconButton
-          variant="raised"
-          icon="minus"
-          label={t('map.zoomOut')}
-          onPress={() => onZoom(1 / ZOOM_FACTOR)}
         />
         {locateMe.isAvailable && (
           <IconButton
@@ -63,22 +78,23 @@ export function MapButtons({ bottomInset, isFullScreen, locateMe, onZoom, onTogg
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(colors => ({
   area: {
     position: 'absolute',
+    left: GUTTER,
     right: GUTTER,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  buttons: { gap: SPACING.sm, pointerEvents: 'box-none' },
-  note: {
-    minHeight: 44,
+  row: { flexDirection: 'row', gap: SPACING.sm, pointerEvents: 'box-none' },
+  pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
     borderRadius: RADII.sheet,
+    backgroundColor: colors.card,
+    boxShadow: `0 1px 4px ${colors.shadow}`,
   },
-});
+  zoomButtons: { marginRight: 'auto', gap: 2, paddingHorizontal: 2 },
+  divider: { width: 1, height: 20, backgroundColor: colors.border },
+  note: { alignSelf: 'flex-end', gap: SPACING.sm, padding: SPACING.md },
+}));

@@ -31,6 +31,11 @@ export function MapCanvas({ frame, camera, planImage, places, selectedPlace, dot
   const markerLayerStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offsetX.value }, { translateY: offsetY.value }],
   }));
+  // Android exposes a child to touch exploration only inside its parent's bounds.
+  const markerLayerSize = {
+    width: frame.planWidth * frame.maxScale,
+    height: frame.planHeight * frame.maxScale,
+  };
 
   return (
     <GestureDetector gesture={gesture}>
@@ -44,7 +49,10 @@ export function MapCanvas({ frame, camera, planImage, places, selectedPlace, dot
           />
         )}
         {isDark && <View style={[StyleSheet.absoluteFill, styles.nightTint]} />}
-        <Animated.View testID="map-markers" style={[StyleSheet.absoluteFill, markerLayerStyle]}>
+        <Animated.View
+          testID="map-markers"
+          style={[styles.markerLayer, markerLayerSize, markerLayerStyle]}
+        >
           {dot && <PositionDot dot={dot} frame={frame} camera={camera} />}
           <PinLayer
             pins={pins}
@@ -61,5 +69,6 @@ export function MapCanvas({ frame, camera, planImage, places, selectedPlace, dot
 
 const styles = StyleSheet.create({
   canvas: { flex: 1, overflow: 'hidden', backgroundColor: MAP_COLORS.ground },
+  markerLayer: { position: 'absolute', top: 0, left: 0 },
   nightTint: { backgroundColor: MAP_COLORS.nightTint },
 });

@@ -1,15 +1,14 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, MIN_TOUCH_TARGET, SPACING } from '../../../theme/metrics';
-import { createStylesHook } from '../../../theme/ThemeProvider';
 import { OfflineBadge } from '../../content/components/OfflineBadge';
 import { createFrame, getAreaCenter, zoomCamera } from '../camera/cameraMath';
 import { useCamera } from '../camera/useCamera';
 import { useCameraTarget } from '../camera/useCameraTarget';
 import { usePlanImage } from '../usePlanImage';
 import { CategoryToggles } from './CategoryToggles';
-import { MapButtons } from './MapButtons';
+import { BUTTON_ROW_HEIGHT, MapButtons } from './MapButtons';
 import { MapCanvas } from './MapCanvas';
 import { PlanBanner } from './PlanBanner';
 
@@ -24,13 +23,13 @@ function MeasuredSiteMap({
   isFullScreen,
   onToggleFullScreen,
 }) {
-  const styles = useStyles();
   const safeArea = useSafeAreaInsets();
   const planImage = usePlanImage(siteMap);
   const [bannerHeight, setBannerHeight] = useState(0);
   const controlsHeight = isFullScreen ? safeArea.top : TOGGLE_ROW_HEIGHT;
   const top = controlsHeight + (planImage.problem ? bannerHeight : 0);
-  const bottom = isFullScreen ? safeArea.bottom : 0;
+  const safeBottom = isFullScreen ? safeArea.bottom : 0;
+  const bottom = safeBottom + BUTTON_ROW_HEIGHT;
 
   const frame = useMemo(
     () =>
@@ -74,15 +73,13 @@ function MeasuredSiteMap({
           </View>
         )}
       </View>
-      {!selectedPlace && (
-        <MapButtons
-          bottomInset={bottom}
-          isFullScreen={isFullScreen}
-          locateMe={locateMe}
-          onZoom={zoomBy}
-          onToggleFullScreen={onToggleFullScreen}
-        />
-      )}
+      <MapButtons
+        bottomInset={safeBottom}
+        isFullScreen={isFullScreen}
+        locateMe={locateMe}
+        onZoom={zoomBy}
+        onToggleFullScreen={onToggleFullScreen}
+      />
     </>
   );
 }
@@ -92,7 +89,6 @@ function MeasuredSiteMap({
  * `useLocateMe`; `sheetTop` is where the place sheet starts in the window, or Infinity.
  */
 export function SiteMap(props) {
-  const styles = useStyles();
   const [viewport, setViewport] = useState(null);
 
   function measureViewport({ nativeEvent: { layout } }) {
@@ -109,7 +105,7 @@ export function SiteMap(props) {
   );
 }
 
-const useStyles = createStylesHook(() => ({
+const styles = StyleSheet.create({
   viewport: { flex: 1 },
   topControls: {
     position: 'absolute',
@@ -119,4 +115,4 @@ const useStyles = createStylesHook(() => ({
     pointerEvents: 'box-none',
   },
   badgeRow: { alignItems: 'center', paddingHorizontal: GUTTER, pointerEvents: 'none' },
-}));
+});
