@@ -90,7 +90,7 @@ const COLOR_LITERAL_SYNTAX = {
 };
 
 const APP_FILES = ['src/**/*.js', 'App.js', 'index.js'];
-const TEST_FILES = ['**/*.test.js', 'test/**/*.js'];
+const TEST_FILES = ['**/*.test.js', '**/testing/*.js', 'test/**/*.js'];
 
 module.exports = [
   { ignores: ['.generated/', 'android/', 'ios/', 'coverage/', 'src/assets/seed/'] },

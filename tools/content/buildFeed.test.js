@@ -48,6 +48,16 @@ describe('errors', () => {
     );
   });
 
+  it('include a lock file of a later format', async () => {
+    const workspace = createWorkspace();
+    await workspace.build();
+    const lockText = JSON.stringify({ ...JSON.parse(readLockText(workspace)), formatVersion: 2 });
+
+    await expect(workspace.build({ 'content.lock.json': lockText })).rejects.toThrow(
+      'has formatVersion 2, and this tool reads up to 1',
+    );
+  });
+
   it('include a damaged lock file', async () => {
     await expect(buildOnce({ 'content.lock.json': '{}' })).rejects.toThrow(
       'Restore it from a backup',

@@ -6,6 +6,7 @@ import { readFileIfExists } from '../utils/files';
 
 export const LOCK_FILE_NAME = 'content.lock.json';
 
+const FORMAT_VERSION = 1;
 const IDENTIFIED_KINDS = ['events', 'stages', 'places', 'stations', 'prizes'];
 
 const mapKinds = getRecords =>
@@ -13,6 +14,7 @@ const mapKinds = getRecords =>
 
 /**
  * The lock is the tool's memory between builds:
+ * - `formatVersion`: the version of this structure.
  * - `published`: the feed of `version`; a record's `sourceId` is the value of its id column.
  * - `removed`: records that left the feed, which get their id back if they return.
  * - `images`: converted images by source hash.
@@ -20,6 +22,7 @@ const mapKinds = getRecords =>
  */
 export function createEmptyLock(festivalId) {
   return {
+    formatVersion: FORMAT_VERSION,
     festivalId,
     version: 0,
     published: mergeDocuments([]),
@@ -39,17 +42,10 @@ function isLock(value) {
   );
 }
 
-/** An earlier edition's lock is kept, so that undoing a mistyped festival id loses no secret. */
-export function getArchivedLockFileName(festivalId) {
-  return `content.lock.${encodeURIComponent(festivalId)}.json`;
-}
-
-/** Returns null if there is no such lock file. */
-export function readLockFile(sourceDirectory, fileName = LOCK_FILE_NAME) {
-  const bytes = readFileIfExists(path.join(sourceDirectory, fileName));
+function parseLock(fileName, text) {
   try {
-    const lock = bytes && parseJsonFile(fileName, bytes.toString());
-    if (bytes && !isLock(lock)) {
+    const lock = parseJsonFile(fileName, text);
+    if (!isLock(lock)) {
       throw new Error(`File "${fileName}" lacks the version or the records`);
     }
     return lock;
@@ -59,6 +55,24 @@ export function readLockFile(sourceDirectory, fileName = LOCK_FILE_NAME) {
         'directory of the published feed.',
     );
   }
+}
+
+/** An earlier edition's lock is kept, so that undoing a mistyped festival id loses no secret. */
+export function getArchivedLockFileName(festivalId) {
+  return `content.lock.${encodeURIComponent(festivalId)}.json`;
+}
+
+/** Returns null if there is no such lock file. */
+export function readLockFile(sourceDirectory, fileName = LOCK_FILE_NAME) {
+  const bytes = readFileIfExists(path.join(sourceDirectory, fileName));
+  const lock = bytes && parseLock(fileName, bytes.toString());
+  if (lock?.formatVersion > FORMAT_VERSION) {
+    throw new Error(
+      `File "${fileName}" has formatVersion ${lock.formatVersion}, and this tool reads up to ` +
+        `${FORMAT_VERSION}. Update Stagehop.`,
+    );
+  }
+  return lock;
 }
 
 export function writeLockFile(sourceDirectory, lock, fileName = LOCK_FILE_NAME) {
