@@ -1,3 +1,4 @@
+import { createFakeAppearance } from './fakeAppearance';
 import { createFakeAppState } from './fakeAppState';
 import { createFakeCamera } from './fakeCamera';
 import { createFakeClipboard } from './fakeClipboard';
@@ -30,6 +31,7 @@ export function createFakeServices({
   return {
     feedUrl,
     seed,
+    appearance: createFakeAppearance(),
     appState: createFakeAppState(),
     camera: createFakeCamera(),
     clipboard: createFakeClipboard(),

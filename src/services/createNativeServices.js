@@ -1,5 +1,6 @@
 import { seed } from '../assets/seed';
 import { FEED_URL } from '../config';
+import { createAppearance } from './appearance';
 import { createAppState } from './appState';
 import { createCamera } from './camera';
 import { createClipboard } from './clipboard';
@@ -18,6 +19,7 @@ export function createNativeServices() {
   return {
     feedUrl: FEED_URL,
     seed,
+    appearance: createAppearance(),
     appState: createAppState(),
     camera: createCamera(),
     clipboard: createClipboard(),

@@ -1,5 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+export const THEME_PREFERENCES = ['system', 'light', 'dark'];
+export const LANGUAGE_PREFERENCES = ['system', 'en', 'pl'];
+
+/** `theme` and `language` each hold one of the preferences above. "Clear my data" keeps them. */
 const settingsSlice = createSlice({
   name: 'settings',
   initialState: { theme: 'system', language: 'system' },

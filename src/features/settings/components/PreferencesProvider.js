@@ -9,7 +9,7 @@ import { selectLanguagePreference, selectThemePreference } from '../settingsSlic
 /** Applies the chosen theme and language. */
 export function PreferencesProvider({ children }) {
   const { i18n } = useTranslation();
-  const { deviceInfo } = useServices();
+  const { appearance, deviceInfo } = useServices();
   const themePreference = useSelector(selectThemePreference);
   const language = resolveLanguage(useSelector(selectLanguagePreference), deviceInfo.getLocale());
 
@@ -18,6 +18,10 @@ export function PreferencesProvider({ children }) {
       i18n.changeLanguage(language);
     }
   }, [i18n, language]);
+
+  useLayoutEffect(() => {
+    appearance.setTheme(themePreference);
+  }, [appearance, themePreference]);
 
   return <ThemeProvider preference={themePreference}>{children}</ThemeProvider>;
 }
