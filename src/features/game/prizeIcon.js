@@ -1,0 +1,8 @@
+import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+
+const GENERIC_ICON = 'gift';
+
+/** Returns `iconName` from the feed if the icon font has it, otherwise a generic icon. */
+export function getPrizeIcon(iconName) {
+  return Number.isInteger(glyphMap[iconName]) ? iconName : GENERIC_ICON;
+}
