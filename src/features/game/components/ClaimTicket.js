@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 import Svg, { Line } from 'react-native-svg';
+import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { SPACING } from '../../../theme/metrics';
 import { createStylesHook, useTheme } from '../../../theme/ThemeProvider';
 import { useDateFormat } from '../../content/useDateFormat';
-import { selectScans } from '../gameSelectors';
+import { selectAvailablePoints, selectScans } from '../gameSelectors';
 import { getPrizeIcon } from '../prizeIcon';
 import { useRunningClock } from '../useRunningClock';
 import { ClaimBadge } from './ClaimBadge';
@@ -42,6 +42,7 @@ export function ClaimTicket({ claim }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const availablePoints = useSelector(selectAvailablePoints);
   const scanCount = useSelector(state => selectScans(state).length);
 
   return (
@@ -71,11 +72,12 @@ export function ClaimTicket({ claim }) {
       </Svg>
       <ClaimCodePanel claim={claim} />
       <View style={styles.figures}>
-        <Figure label={t('game.claim.cost')} value={t('game.points', { count: claim.cost })} />
+        <Figure label={t('game.claim.cost')} value={t('game.shortPoints', { count: claim.cost })} />
         <Figure
-          label={t('game.stations.title')}
-          value={t('game.claim.foundCount', { count: scanCount })}
+          label={t('game.claim.balance')}
+          value={t('game.shortPoints', { count: availablePoints })}
         />
+        <Figure label={t('game.stations.title')} value={scanCount} />
         <ClockFigure />
       </View>
     </Card>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
@@ -18,7 +19,14 @@ export function PrizeDeskRow() {
       <ListRow
         leading={<IconTile icon="gift" />}
         title={t('game.claim.showAtDesk')}
-        subtitle={isOnMap ? t('common.showOnMap') : undefined}
+        subtitle={
+          isOnMap && (
+            <AppText variant="label" color="accentText">
+              {t('common.showOnMap')}
+            </AppText>
+          )
+        }
+        trailing={null}
         onPress={isOnMap ? openMap : undefined}
       />
     </Card>

@@ -50,7 +50,7 @@ function LadderStep({ offer, previousOffer, onPress }) {
       <AppText variant="detail" color="textSecondary" align="center" isCompact>
         {status === 'outOfStock'
           ? t('game.ladder.gone')
-          : t('game.ladder.cost', { count: prize.cost })}
+          : t('game.shortPoints', { count: prize.cost })}
       </AppText>
     </Touchable>
   );

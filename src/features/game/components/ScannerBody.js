@@ -1,26 +1,27 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Footer } from '../../../components/Footer';
-import { ICON_BUTTON_SIZE } from '../../../components/IconButton';
 import { SPACING } from '../../../theme/metrics';
-import { createStylesHook } from '../../../theme/ThemeProvider';
 import { CameraProblem } from './CameraProblem';
 import { Viewfinder } from './Viewfinder';
 
-const HEADER_HEIGHT = ICON_BUTTON_SIZE + 2 * SPACING.sm;
-
-/** What lies on the camera picture: the frame or the camera's problem, and "Enter code". */
-export function ScannerBody({ isDenied, hasFailed, isResultShown, onRetry, onEnterCode }) {
+/** Lays the frame or the camera's problem, and "Enter code", over the camera picture in `children`. */
+export function ScannerBody({
+  isDenied,
+  hasFailed,
+  isResultShown,
+  onRetry,
+  onEnterCode,
+  children,
+}) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { top } = useSafeAreaInsets();
   const hasProblem = isDenied || hasFailed;
 
   return (
-    <View style={[styles.body, hasProblem && styles.opaque, { paddingTop: top + HEADER_HEIGHT }]}>
+    <View style={styles.body}>
+      <View style={[StyleSheet.absoluteFill, hasProblem && styles.hidden]}>{children}</View>
       {hasProblem ? (
         !isResultShown && <CameraProblem isDenied={isDenied} onRetry={onRetry} />
       ) : (
@@ -47,9 +48,9 @@ export function ScannerBody({ isDenied, hasFailed, isResultShown, onRetry, onEnt
   );
 }
 
-const useStyles = createStylesHook(colors => ({
+const styles = StyleSheet.create({
   body: { flex: 1, overflow: 'hidden' },
-  opaque: { backgroundColor: colors.page },
+  hidden: { opacity: 0 },
   frameArea: { flex: 1, alignItems: 'center', gap: SPACING.xxl },
   hint: { maxWidth: 280 },
-}));
+});

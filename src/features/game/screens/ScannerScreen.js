@@ -41,17 +41,8 @@ export function ScannerScreen({ navigation }) {
     <ThemeProvider preference="dark">
       <Page>
         <StatusBar barStyle="light-content" />
-        {permission === 'granted' && (
-          <ScannerCamera
-            key={cameraKey}
-            isTorchOn={isTorchOn}
-            onCodeScanned={scanner.onCodeScanned}
-            onStatusChange={setCameraStatus}
-          />
-        )}
         <StackHeader
           isModal
-          isOverlay
           title={t('game.scanner.title')}
           badge={<OfflineBadge />}
           action={torchButton}
@@ -63,7 +54,16 @@ export function ScannerScreen({ navigation }) {
           isResultShown={Boolean(result)}
           onRetry={() => setCameraKey(cameraKey + 1)}
           onEnterCode={() => setIsEnteringCode(true)}
-        />
+        >
+          {permission === 'granted' && (
+            <ScannerCamera
+              key={cameraKey}
+              isTorchOn={isTorchOn}
+              onCodeScanned={scanner.onCodeScanned}
+              onStatusChange={setCameraStatus}
+            />
+          )}
+        </ScannerBody>
         {result?.status === 'success' && <Confetti />}
         {result && (
           <ScanResultPanel
