@@ -5,6 +5,7 @@ import {
   advanceClock,
   getStore,
   launchApp,
+  openTab,
   pressButton,
   pullToRefresh,
   renderApp,
@@ -14,6 +15,7 @@ import {
 } from '../helpers/launchApp';
 import { createFeedVersion, waitUntil } from '../helpers/syncedPhone';
 import { TEST_FESTIVAL, toFestivalMs } from '../helpers/testFeed';
+import { createGameFeed } from '../helpers/testGame';
 import { createTestPhone, saveRecords } from '../helpers/testPhone';
 
 const VERSIONS = { seed: createFeedVersion(1), feed: createFeedVersion(2) };
@@ -132,13 +134,28 @@ describe('the Offline badge', () => {
     await waitUntilTextIsGone(/^Offline/);
   });
 
-  test('shows on a pushed screen', async () => {
-    await launchApp({ isConnected: false });
+  test.each([
+    ['Map', []],
+    ['Map', ['Search places']],
+    ['Schedule', [/^Neon Orchard/]],
+    ['Schedule', ['Search']],
+    ['Game', []],
+    ['Game', ['Scan']],
+    ['Game', [/^My claims/]],
+    ['Info', []],
+    ['Info', [/^Settings/]],
+  ])('shows once on the %s tab after pressing %p', async (tabName, buttonNames) => {
+    const feed = createGameFeed({
+      places: [{ id: 'bar', name: 'Bar', category: 'food', x: 0, y: 0 }],
+    });
+    await launchApp({ feed, isConnected: false });
 
-    await pressButton(/^Neon Orchard/);
+    await openTab(tabName);
+    for (const buttonName of buttonNames) {
+      await pressButton(buttonName);
+    }
 
-    expect(await screen.findByRole('button', { name: 'Back' })).toBeVisible();
-    expect(screen.getByText('Offline · updated 09:30')).toBeVisible();
+    expect(await screen.findByText('Offline · updated 09:30')).toBeVisible();
   });
 });
 
