@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { useServices } from '../../../components/ServicesProvider';
+import { useToast } from '../../../components/Toast';
 
 /** Returns null until read. Reads again in the foreground, as the attendee leaves to change them. */
 function useNotificationSettings() {
@@ -21,16 +22,18 @@ function useNotificationSettings() {
 export function PermissionBanner() {
   const { t } = useTranslation();
   const { linking, notifications } = useServices();
+  const showToast = useToast();
   const settings = useNotificationSettings();
+  const showFailure = () => showToast(t('reminders.errors.settings'));
 
   if (settings?.isAllowed === false) {
     return (
       <Banner
         tone="warning"
         icon="bell-off-outline"
-        text={t('reminders.denied')}
+        text={t('reminders.errors.denied')}
         actionLabel={t('common.openSettings')}
-        onPress={() => linking.openSettings()}
+        onPress={() => linking.openSettings().catch(showFailure)}
       />
     );
   }
@@ -41,7 +44,7 @@ export function PermissionBanner() {
         icon="alarm"
         text={t('reminders.inexact')}
         actionLabel={t('reminders.allowAlarms')}
-        onPress={() => notifications.openAlarmSettings()}
+        onPress={() => notifications.openAlarmSettings().catch(showFailure)}
       />
     );
   }

@@ -72,10 +72,10 @@ export function ReminderPicker({ event }) {
   async function chooseLeadTime(minutes) {
     const result = await dispatch(chooseReminder(event.id, minutes));
     setLastResult(result);
-    if (result === 'denied') {
-      AccessibilityInfo.announceForAccessibility(t('reminders.denied'));
-    } else if (result === 'unavailable' || result === 'failed') {
-      showToast(t(`reminders.errors.${result}`));
+    if (result === 'denied' || result === 'failed') {
+      AccessibilityInfo.announceForAccessibility(t(`reminders.errors.${result}`));
+    } else if (result === 'unavailable') {
+      showToast(t('reminders.errors.unavailable'));
     }
   }
 
@@ -97,7 +97,11 @@ export function ReminderPicker({ event }) {
         value={minutesBefore}
         onChange={chooseLeadTime}
       />
-      <ReminderStatus event={event} minutesBefore={minutesBefore} nowMs={nowMs} />
+      {lastResult === 'failed' ? (
+        <Banner tone="error" icon="alert-circle-outline" text={t('reminders.errors.failed')} />
+      ) : (
+        <ReminderStatus event={event} minutesBefore={minutesBefore} nowMs={nowMs} />
+      )}
       {/* The key makes the banner read the permission again after the prompt. */}
       {(minutesBefore !== null || lastResult === 'denied') && <PermissionBanner key={lastResult} />}
     </>
