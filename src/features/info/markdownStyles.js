@@ -2,18 +2,21 @@ import { RADII, SPACING } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/ThemeProvider';
 import { FONTS, TEXT_STYLES } from '../../theme/typography';
 
-/** Keyed by the renderer's node types. Text styles cascade from `body` to the leaves. */
+/** Keyed by the renderer's node types. Each entry replaces the renderer's default style. */
 export const useMarkdownStyles = createStylesHook(colors => {
-  const heading = { ...TEXT_STYLES.heading, color: colors.text };
-  const subheading = { ...TEXT_STYLES.subheading, color: colors.text };
+  const subheading = { marginTop: SPACING.sm };
   const code = { backgroundColor: colors.inset, color: colors.text };
-  const codeBlock = { ...code, padding: SPACING.md, borderRadius: RADII.button };
+  const codeBlock = {
+    ...TEXT_STYLES.body,
+    ...code,
+    padding: SPACING.md,
+    borderRadius: RADII.button,
+  };
   const tableCell = { flex: 1, padding: SPACING.sm };
 
   return {
-    body: { ...TEXT_STYLES.body, color: colors.textSecondary },
-    heading1: heading,
-    heading2: heading,
+    heading1: {},
+    heading2: {},
     heading3: subheading,
     heading4: subheading,
     heading5: subheading,
@@ -22,7 +25,7 @@ export const useMarkdownStyles = createStylesHook(colors => {
     strong: { fontFamily: FONTS.bold, color: colors.text },
     // Outfit has no italic face.
     em: { fontFamily: FONTS.medium, color: colors.text },
-    link: {},
+    link: { color: colors.accentText, textDecorationLine: 'underline' },
     bullet_list: { gap: SPACING.sm },
     ordered_list: { gap: SPACING.sm },
     blockquote: {
@@ -37,7 +40,7 @@ export const useMarkdownStyles = createStylesHook(colors => {
     fence: codeBlock,
     table: {},
     tr: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border },
-    th: { ...tableCell, fontFamily: FONTS.bold, color: colors.text },
+    th: tableCell,
     td: tableCell,
   };
 });

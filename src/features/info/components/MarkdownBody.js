@@ -10,9 +10,6 @@ import { useMarkdownStyles } from '../markdownStyles';
 
 const CARD_HEADING_TYPES = ['heading1', 'heading2'];
 
-const isHeading = node => node.type.startsWith('heading');
-const isOpenableLink = node => node.type === 'link' && parseLink(node.attributes.href) !== null;
-
 /** Starts a card at each main heading. */
 function renderBody(node, children) {
   const groups = [];
@@ -34,32 +31,36 @@ function renderBody(node, children) {
   );
 }
 
-function renderTextGroup(node, children, parents) {
-  return (
-    <AppText key={node.key} role={parents.some(isHeading) ? 'heading' : undefined}>
-      {children}
-    </AppText>
-  );
+function getTextProps(blockType) {
+  if (blockType.startsWith('heading')) {
+    const variant = CARD_HEADING_TYPES.includes(blockType) ? 'heading' : 'subheading';
+    return { variant, role: 'heading' };
+  }
+  if (blockType === 'th') {
+    return { variant: 'subheading', isCompact: true };
+  }
+  return { color: 'textSecondary', isCompact: blockType === 'td' };
 }
 
-function renderText(node, children, parents, nodeStyles, inheritedStyle) {
-  const { color, ...textStyle } = inheritedStyle;
-  const style = parents.some(isOpenableLink) ? [textStyle, styles.link] : inheritedStyle;
+function renderTextGroup(node, children, [block]) {
   return (
-    <Text key={node.key} style={style}>
-      {node.content}
-    </Text>
+    <AppText key={node.key} {...getTextProps(block.type)}>
+      {children}
+    </AppText>
   );
 }
 
 function renderLink(node, children, parents, nodeStyles, onLinkPress) {
   const link = parseLink(node.attributes.href);
-  return link ? (
-    <AppText key={node.key} role="link" color="accentText" onPress={() => onLinkPress(link)}>
+  const linkProps = link && {
+    role: 'link',
+    style: nodeStyles.link,
+    onPress: () => onLinkPress(link),
+  };
+  return (
+    <Text key={node.key} {...linkProps}>
       {children}
-    </AppText>
-  ) : (
-    <Text key={node.key}>{children}</Text>
+    </Text>
   );
 }
 
@@ -80,7 +81,7 @@ const RULES = {
   body: renderBody,
   link: renderLink,
   list_item: renderListItem,
-  text: renderText,
+  text: node => node.content,
   textgroup: renderTextGroup,
 };
 
@@ -102,7 +103,6 @@ export function MarkdownBody({ markdown, onLinkPress }) {
 const styles = StyleSheet.create({
   body: { gap: SPACING.md },
   card: { gap: SPACING.sm, padding: SPACING.lg },
-  link: { textDecorationLine: 'underline' },
   listItem: { flexDirection: 'row', gap: SPACING.sm },
   listItemContent: { flex: 1, gap: SPACING.sm },
   marker: { minWidth: 10, fontFamily: FONTS.bold },

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import fc from 'fast-check';
 import { Image } from 'react-native';
 import { MarkdownBody } from './MarkdownBody';
 
@@ -65,4 +66,21 @@ test.each(['http://example.org', 'sms:112', 'rules.md'])('a link to %s is plain 
 
   expect(screen.getByText('Read more')).toBeVisible();
   expect(screen.queryByRole('link')).toBeNull();
+});
+
+test('any mix of Markdown syntax renders without an image', () => {
+  const fragments = [
+    ...['a', ' ', '\n', '\n\n', '  \n', '    ', '# ', '- ', '1. ', '> ', '---', '<br>'],
+    ...['**', '*', '~~', '`', '```', '|a|b|\n|-|:-:|\n', '[', '![', '](https://example.org)'],
+  ];
+  const markdowns = fc.string({ unit: fc.constantFrom(...fragments), maxLength: 30, size: 'max' });
+
+  fc.assert(
+    fc.property(markdowns, markdown => {
+      renderMarkdown(markdown);
+      expect(screen.UNSAFE_queryByType(Image)).toBeNull();
+      screen.unmount();
+    }),
+    { seed: 1, numRuns: 300 },
+  );
 });
