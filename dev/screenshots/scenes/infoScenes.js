@@ -1,3 +1,5 @@
+import { SAMPLE_STATION_CODES } from '../../sampleStationCodes';
+
 const FORMATTED_BODY = `Text with **bold**, *emphasis*, \`code\`, <b>HTML</b> and an
 ![image description](https://example.org/image.png). Write to office@example.org.
 
@@ -45,6 +47,23 @@ async function openSettings(tools) {
   await tools.press(tools.t('settings.title'));
 }
 
+async function claimStickers({ openTab, page, press, t }) {
+  await openTab('Game');
+  await press(new RegExp(`^${t('game.scan')}$`));
+  await page.waitForFunction(() => window.services.camera.isRunning);
+  await page.evaluate(
+    code => window.services.camera.emitFrame(code),
+    SAMPLE_STATION_CODES['Library Steps'],
+  );
+  await press(t('common.done'));
+  await press(t('game.ladder.allPrizes'));
+  await press(`${t('game.prizes.claim')}: Stickers`);
+  await press(new RegExp(`^${t('game.prizes.confirm')}$`));
+  await page.getByText(t('game.claim.confirmHandover')).waitFor();
+  await press(t('common.back'));
+  await press(t('common.back'));
+}
+
 export const INFO_SCENES = [
   { name: 'info', run: openInfo },
   {
@@ -70,6 +89,13 @@ export const INFO_SCENES = [
   createSectionScene('info-empty-section', /^Rules/, replaceBodies('')),
   { name: 'settings', run: openSettings },
   {
+    name: 'settings-reminders-off',
+    async run(tools) {
+      await openSettings(tools);
+      await tools.press(tools.t('settings.reminders.title'), 'switch');
+    },
+  },
+  {
     name: 'settings-end',
     async run(tools) {
       await openSettings(tools);
@@ -80,6 +106,7 @@ export const INFO_SCENES = [
   {
     name: 'settings-clear',
     async run(tools) {
+      await claimStickers(tools);
       await openSettings(tools);
       await tools.press(tools.t('settings.clear.action'));
     },

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, Text, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
 import { Dialog } from '../../../components/Dialog';
 import { IconTile } from '../../../components/IconTile';
 import { ListGroup, ListRow } from '../../../components/ListRow';
 import { useToast } from '../../../components/Toast';
 import { SPACING } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/ThemeProvider';
+import { FONTS } from '../../../theme/typography';
 import { selectPendingClaimCount } from '../../game/gameSlice';
 import { clearAttendeeData } from '../clearAttendeeData';
 
@@ -33,11 +34,28 @@ function PrivacyStatement() {
   );
 }
 
+/** The warning comes first, so it is in view on a small screen and with large text. */
+function ClearDataMessage() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const count = useSelector(selectPendingClaimCount);
+
+  return (
+    <>
+      {count > 0 && (
+        <Text style={[styles.warning, { color: colors.warning }]}>
+          {`${t('settings.clear.pendingClaims', { count })}\n`}
+        </Text>
+      )}
+      {t('settings.clear.message')}
+    </>
+  );
+}
+
 function ClearDataRow() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const showToast = useToast();
-  const pendingClaimCount = useSelector(selectPendingClaimCount);
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function clearData() {
@@ -60,19 +78,11 @@ function ClearDataRow() {
         isDestructive
         icon="delete"
         title={t('settings.clear.title')}
-        message={t('settings.clear.message')}
+        message={<ClearDataMessage />}
         confirmLabel={t('settings.clear.confirm')}
         onConfirm={clearData}
         onClose={() => setIsConfirming(false)}
-      >
-        {pendingClaimCount > 0 && (
-          <Banner
-            tone="warning"
-            icon="gift-outline"
-            text={t('settings.clear.pendingClaims', { count: pendingClaimCount })}
-          />
-        )}
-      </Dialog>
+      />
     </>
   );
 }
@@ -88,4 +98,5 @@ export function PrivacySettings() {
 
 const styles = StyleSheet.create({
   statement: { gap: SPACING.sm, paddingHorizontal: 14, paddingBottom: 14 },
+  warning: { fontFamily: FONTS.bold },
 });

@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { PermissionBanner } from '../../reminders/components/PermissionBanner';
 import {
   remindersSwitched,
@@ -14,6 +15,7 @@ import { SwitchIndicator } from './SwitchIndicator';
 export function RemindersSetting() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const isLargeText = useIsLargeText();
   const isEnabled = useSelector(selectAreRemindersEnabled);
   const hasReminders = useSelector(selectHasReminders);
 
@@ -23,7 +25,7 @@ export function RemindersSetting() {
         <ListRow
           role="switch"
           aria-checked={isEnabled}
-          leading={<IconTile icon={isEnabled ? 'bell-ring' : 'bell-off'} />}
+          leading={!isLargeText && <IconTile icon={isEnabled ? 'bell-ring' : 'bell-off'} />}
           title={t('settings.reminders.title')}
           subtitle={isEnabled ? t('settings.reminders.on') : t('settings.reminders.off')}
           trailing={<SwitchIndicator isOn={isEnabled} />}
