@@ -68,6 +68,7 @@ export const MAP_SCENES = [
     query: { now: '2027-05-25T12:00:00+02:00' },
   }),
   createMapScene('map-place', [openList, typeQuery('main gate'), pressPlace('Main Gate')]),
+  createMapScene('map-station', [pressPlace('Fountain')]),
   createMapScene('map-covered-place', [pressPlace('Food Court')], {
     feedEdits: { places: addCoveredPlaces },
   }),

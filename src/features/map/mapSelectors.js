@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectContent } from '../content/contentSlice';
+import { selectScansByStationId } from '../game/gameSlice';
 import { createGeoProjection } from './location/geoProjection';
 import { CATEGORY_ORDER, getPlaceCategory } from './placeCategories';
 
@@ -30,3 +31,15 @@ const selectEventsByPlaceId = createSelector(selectContent, ({ events, stages, s
 
 /** The events at a place by start, or undefined if no stage is there. */
 export const selectPlaceEvents = (state, placeId) => selectEventsByPlaceId(state).get(placeId);
+
+/** The ids of the places whose game stations have all been scanned. */
+export const selectFoundPlaceIds = createSelector(
+  [selectContent, selectScansByStationId],
+  ({ stations }, scansByStationId) => {
+    const placeIds = new Set(stations.map(station => station.placeId));
+    stations
+      .filter(station => !scansByStationId[station.id])
+      .forEach(station => placeIds.delete(station.placeId));
+    return placeIds;
+  },
+);

@@ -27,11 +27,13 @@ export const Pin = memo(function Pin({
   iconLevel,
   labelLevel,
   isSelected,
+  isFound,
   camera: { scale, zoomLevel },
   onActivate,
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const labelParts = [place.name, getCategoryName(t, place), isFound && t('map.found')];
 
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: planX * scale.value }, { translateY: planY * scale.value }],
@@ -50,7 +52,7 @@ export const Pin = memo(function Pin({
     <Animated.View
       accessible
       role="button"
-      aria-label={`${place.name}, ${getCategoryName(t, place)}`}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       aria-selected={isSelected}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={() => onActivate(place)}
@@ -60,6 +62,7 @@ export const Pin = memo(function Pin({
         <PlaceIcon
           category={getPlaceCategory(place)}
           size={PIN_SIZE}
+          isFound={isFound}
           style={[styles.icon, isSelected && styles.selectedIcon]}
         />
       </Animated.View>

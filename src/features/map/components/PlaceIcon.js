@@ -5,19 +5,19 @@ import { CATEGORY_ICONS } from '../placeCategories';
 
 const ICON_SIZE_RATIO = 0.53;
 
-/** A category's icon on a circle of its color. */
-export function PlaceIcon({ category, size, style }) {
+/** A category's icon on a circle of its color. `isFound` marks a scanned game station. */
+export function PlaceIcon({ category, size, isFound = false, style }) {
   const circle = {
     width: size,
     height: size,
     borderRadius: size / 2,
-    backgroundColor: PLACE_COLORS[category],
+    backgroundColor: isFound ? PLACE_COLORS.other : PLACE_COLORS[category],
   };
 
   return (
     <View style={[styles.circle, circle, style]}>
       <Icon
-        name={CATEGORY_ICONS[category]}
+        name={isFound ? 'check-bold' : CATEGORY_ICONS[category]}
         size={Math.round(size * ICON_SIZE_RATIO)}
         color={MAP_COLORS.pinRim}
       />

@@ -12,6 +12,7 @@ import { selectGeoProjection, selectPlaceEvents } from '../mapSelectors';
 import { getCategoryName } from '../placeCategories';
 import { useLastValue } from '../useLastValue';
 import { PlaceRow } from './PlaceRow';
+import { PlaceStations } from './PlaceStations';
 import { StageEvents } from './StageEvents';
 
 // iOS ignores taps on a fully transparent backdrop.
@@ -37,6 +38,7 @@ function PlaceDetails({ place, coveredPlaces, onOpenPlace }) {
         </AppText>
       ) : null}
       {events && <StageEvents events={events} />}
+      <PlaceStations placeId={place.id} />
       {coveredPlaces.length > 0 && <SectionHeading title={t('map.alsoHere')} />}
       {coveredPlaces.map(coveredPlace => (
         <PlaceRow key={coveredPlace.id} place={coveredPlace} onPress={openCoveredPlace} />
@@ -75,6 +77,7 @@ export function PlaceSheet({ selection, position, onTopChange }) {
       onHidden={() => onTopChange(Infinity)}
     >
       <ScrollView
+        testID="place-details"
         nestedScrollEnabled
         onLayout={({ nativeEvent: { layout } }) =>
           onTopChange(windowHeight - bottomPadding - layout.height - HEADER_HEIGHT)

@@ -13,6 +13,7 @@ import { MapCanvas } from './MapCanvas';
 import { PlanBanner } from './PlanBanner';
 
 const TOGGLE_ROW_HEIGHT = MIN_TOUCH_TARGET + SPACING.xs;
+const BADGE_ROW_HEIGHT = 24;
 
 function MeasuredSiteMap({
   siteMap,
@@ -26,7 +27,7 @@ function MeasuredSiteMap({
   const safeArea = useSafeAreaInsets();
   const planImage = usePlanImage(siteMap);
   const [bannerHeight, setBannerHeight] = useState(0);
-  const controlsHeight = isFullScreen ? safeArea.top : TOGGLE_ROW_HEIGHT;
+  const controlsHeight = isFullScreen ? safeArea.top + BADGE_ROW_HEIGHT : TOGGLE_ROW_HEIGHT;
   const top = controlsHeight + (planImage.problem ? bannerHeight : 0);
   const safeBottom = isFullScreen ? safeArea.bottom : 0;
   const bottom = safeBottom + BUTTON_ROW_HEIGHT;

@@ -22,7 +22,6 @@ export function usePins({ places, frame, camera, fontScale }) {
         scheduleOnRN(updateRegion, current);
       }
     },
-    [frame, isCulling],
   );
 
   // The dependencies omit the frame's uncovered area, so opening a sheet repeats no layout.
