@@ -1,6 +1,6 @@
 import { openPreview } from './openPreview';
 
-const STEP_COUNT = 10;
+const STEP_COUNT = 20;
 
 async function openMap() {
   const page = await openPreview({ hasTouch: true, reducedMotion: 'reduce' });
@@ -15,7 +15,7 @@ async function getCenter(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Spreads two fingers horizontally from 60 to 180 points apart, around `center`. */
+/** Spreads two fingers horizontally from 60 to 300 points apart, around `center`. */
 async function pinchOpen(page, center) {
   const session = await page.context().newCDPSession(page);
   const sendTouches = (type, radius) =>
@@ -26,7 +26,7 @@ async function pinchOpen(page, center) {
 
   await sendTouches('touchStart', 30);
   for (let step = 1; step <= STEP_COUNT; step += 1) {
-    await sendTouches('touchMove', 30 + (60 * step) / STEP_COUNT);
+    await sendTouches('touchMove', 30 + (120 * step) / STEP_COUNT);
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await page.evaluate(() => new Promise(window.requestAnimationFrame));
