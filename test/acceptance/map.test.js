@@ -218,6 +218,17 @@ describe('pins', () => {
 
     expect(screen.getAllByLabelText(/^Stall /)).toHaveLength(299);
   });
+
+  test('among 2,000 places, zooming in mounts the pins that were left out', async () => {
+    const places = [TEST_PLACES[0], ...createGridPlaces(1999)];
+    await launchMap({ feed: createMapFeed({ places }) });
+    await screen.findByLabelText(STAGE_PIN);
+    expect(screen.queryAllByLabelText(/^Stall 1745,/)).toHaveLength(0);
+
+    await pinchMap(4, { x: 400, y: 600 });
+
+    expect(await screen.findByLabelText(/^Stall 1745,/)).toBeVisible();
+  });
 });
 
 describe('the sheet', () => {

@@ -16,6 +16,23 @@ const SELECTED_LABEL_SHIFT = 8;
 const TRANSITION = { duration: 160 };
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
+function PinLabel({ name, labelLevel, zoomLevel, isSelected }) {
+  const styles = useStyles();
+  const labelStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isSelected || zoomLevel.value >= labelLevel ? 1 : 0, TRANSITION),
+  }));
+
+  return (
+    <Animated.View style={[styles.labelArea, isSelected && styles.selectedLabelArea, labelStyle]}>
+      <View style={styles.label}>
+        <AppText variant="caption" numberOfLines={1} isCompact>
+          {name}
+        </AppText>
+      </View>
+    </Animated.View>
+  );
+}
+
 /**
  * A marker at plan pixel (`planX`, `planY`) that keeps its size under zoom. The map resolves taps,
  * so that crowded pins do not intercept each other's; `onActivate` serves screen readers.
@@ -44,9 +61,6 @@ export const Pin = memo(function Pin({
       transform: [{ scale: withTiming(isSelected ? SELECTED_SCALE : restingScale, TRANSITION) }],
     };
   });
-  const labelStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isSelected || zoomLevel.value >= labelLevel ? 1 : 0, TRANSITION),
-  }));
 
   return (
     <Animated.View
@@ -67,15 +81,12 @@ export const Pin = memo(function Pin({
         />
       </Animated.View>
       {(isSelected || labelLevel < Infinity) && (
-        <Animated.View
-          style={[styles.labelArea, isSelected && styles.selectedLabelArea, labelStyle]}
-        >
-          <View style={styles.label}>
-            <AppText variant="caption" numberOfLines={1} isCompact>
-              {place.name}
-            </AppText>
-          </View>
-        </Animated.View>
+        <PinLabel
+          name={place.name}
+          labelLevel={labelLevel}
+          zoomLevel={zoomLevel}
+          isSelected={isSelected}
+        />
       )}
     </Animated.View>
   );

@@ -20,7 +20,10 @@ export function getRegion(frame, camera) {
   };
 }
 
-/** Returns at most MAX_PIN_COUNT of `places`, spread over `region`, in their original order. */
+/**
+ * Returns at most MAX_PIN_COUNT of `places`, in their original order: the first in each grid cell
+ * of `region`, then those nearest its center.
+ */
 export function cullPlaces(places, { planWidth, planHeight, width, height, minScale }, region) {
   const scale = getLevelScale(minScale, region.level);
   const occupiedCells = new Set();
@@ -35,10 +38,15 @@ export function cullPlaces(places, { planWidth, planHeight, width, height, minSc
       Math.abs(y - region.y) <= height / 2 + REGION_MARGIN
     ) {
       const cell = `${Math.floor(x / CELL_SIZE)},${Math.floor(y / CELL_SIZE)}`;
-      (occupiedCells.has(cell) ? remainder : firstInCell).push(place);
-      occupiedCells.add(cell);
+      if (occupiedCells.has(cell)) {
+        remainder.push({ place, distance: Math.hypot(x - region.x, y - region.y) });
+      } else {
+        firstInCell.push(place);
+        occupiedCells.add(cell);
+      }
     }
   }
-  const keptPlaces = new Set([...firstInCell, ...remainder].slice(0, MAX_PIN_COUNT));
+  const nearestFirst = remainder.sort((a, b) => a.distance - b.distance).map(({ place }) => place);
+  const keptPlaces = new Set([...firstInCell, ...nearestFirst].slice(0, MAX_PIN_COUNT));
   return places.filter(place => keptPlaces.has(place));
 }
