@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { submitScannedCode } from '../../src/features/game/scanThunks';
 import { findPointsTotal, launchGame } from '../helpers/gameActions';
-import { advanceClock, getStore, pressButton, waitUntilTextIsGone } from '../helpers/launchApp';
+import { advanceClock, getStore, pressButton } from '../helpers/launchApp';
 import { createPrizeRecord, getStationCode, TEST_PIN, WRONG_PIN } from '../helpers/testGame';
 
 const CLAIM_CODE_PATTERN = /^[A-HJ-NP-Z2-9]{4} [A-HJ-NP-Z2-9]{4}$/;
@@ -32,6 +33,11 @@ async function enterPin(pin) {
   }
 }
 
+function waitUntilModalCloses() {
+  const isModalOpen = () => screen.UNSAFE_getAllByType(Modal).some(modal => modal.props.visible);
+  return waitFor(() => expect(isModalOpen()).toBe(false));
+}
+
 async function returnToGame() {
   await pressButton('Back');
   await pressButton('Back');
@@ -47,7 +53,7 @@ test('check 10: a claim reserves 40 of 50 points, and cancelling returns them', 
   await pressButton('1 prize is ready to collect');
   await pressButton('Cancel claim');
   await pressButton('Yes, cancel it');
-  await waitUntilTextIsGone('Cancel this claim?');
+  await waitUntilModalCloses();
   await pressButton('Back');
 
   expect(await findPointsTotal(50)).toBeVisible();
@@ -61,7 +67,7 @@ test('check 11: three wrong PINs lock Confirm for 60 seconds, then the right one
   await enterPin(WRONG_PIN);
   await screen.findByText('Wrong PIN. 1 try left.');
   await enterPin(WRONG_PIN);
-  await waitUntilTextIsGone('Staff PIN');
+  await waitUntilModalCloses();
 
   await advanceClock(phone, 59_000);
   expect(screen.getByText('Too many wrong PINs. Try again in 1 s.')).toBeVisible();
@@ -78,7 +84,7 @@ test('a redeemed claim has no actions', async () => {
 
   await pressButton('Confirm handover');
   await enterPin(TEST_PIN);
-  await waitUntilTextIsGone('Staff PIN');
+  await waitUntilModalCloses();
 
   expect(screen.getAllByRole('button')).toEqual([getButton('Back')]);
 });

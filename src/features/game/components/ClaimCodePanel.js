@@ -80,7 +80,7 @@ export function ClaimCodePanel({ claim }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  panel: { alignItems: 'center', paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xl },
+  panel: { alignItems: 'center', paddingHorizontal: SPACING.sm, paddingVertical: SPACING.lg },
   pending: { backgroundColor: colors.accentFill },
   redeemed: { backgroundColor: colors.successFill, gap: SPACING.xs },
   cancelled: { backgroundColor: colors.inset, gap: SPACING.xs },

@@ -51,13 +51,18 @@ export function ClaimTicket({ claim }) {
         <IconTile
           icon={getPrizeIcon(claim.prizeIcon)}
           tone={ICON_TONES[claim.state]}
-          size={60}
+          size={56}
           isRound
         />
         <AppText variant="title" role="heading" align="center">
           {claim.prizeName}
         </AppText>
         <ClaimBadge claim={claim} />
+        {claim.state === 'pending' && (
+          <AppText variant="detail" color="textSecondary" align="center">
+            {t('game.claim.showAtDesk')}
+          </AppText>
+        )}
       </View>
       {/* iOS draws a dashed border only on all four sides. */}
       <Svg width="100%" height={2}>
@@ -85,7 +90,7 @@ export function ClaimTicket({ claim }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  prize: { alignItems: 'center', gap: 6, padding: SPACING.xl },
+  prize: { alignItems: 'center', gap: 6, padding: SPACING.lg },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

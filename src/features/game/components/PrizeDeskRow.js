@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
@@ -15,20 +14,15 @@ export function PrizeDeskRow() {
     navigation.popTo('Tabs', { screen: 'Map', params: { category: 'prizeDesk' } });
 
   return (
-    <Card>
-      <ListRow
-        leading={<IconTile icon="gift" />}
-        title={t('game.claim.showAtDesk')}
-        subtitle={
-          isOnMap && (
-            <AppText variant="label" color="accentText">
-              {t('common.showOnMap')}
-            </AppText>
-          )
-        }
-        trailing={null}
-        onPress={isOnMap ? openMap : undefined}
-      />
-    </Card>
+    isOnMap && (
+      <Card>
+        <ListRow
+          leading={<IconTile icon="gift" />}
+          title={t('game.claim.prizeDesk')}
+          subtitle={t('common.showOnMap')}
+          onPress={openMap}
+        />
+      </Card>
+    )
   );
 }
