@@ -34,3 +34,14 @@ test('a scan pays for a prize that staff hand over, and a reload keeps it collec
     /Collected at 20:\d\d/,
   );
 });
+
+test('a station row opens its place on the map', async () => {
+  const page = await openPreview();
+  await page.getByRole('tab', { name: 'Game' }).click();
+
+  await page.getByRole('button', { name: /^Old Footbridge, 30 points/ }).click();
+
+  expect(await page.getByRole('heading', { name: 'Old Footbridge' }).innerText()).toBe(
+    'Old Footbridge',
+  );
+});
