@@ -10,6 +10,7 @@ import {
   restartApp,
 } from '../helpers/launchApp';
 import { createTestFeed, TEST_FESTIVAL, toFestivalTimestamp } from '../helpers/testFeed';
+import { createMapFeed, layOutMap, TEST_PLACES } from '../helpers/testMap';
 
 const RULES = {
   id: 'rules',
@@ -46,6 +47,32 @@ test('a feed without info says that it is not published yet', async () => {
   await launchInfo({ info: null });
 
   expect(await screen.findByText('Info not published yet')).toBeVisible();
+});
+
+describe('the safety shortcuts', () => {
+  test.each([
+    ['First aid', /^First Aid,/, /^Żabia Gate,/],
+    ['Exits', /^Żabia Gate,/, /^First Aid,/],
+  ])('"%s" opens the map on those places alone', async (buttonName, shownName, hiddenName) => {
+    await launchApp({ feed: createMapFeed() });
+    await openTab('Info');
+
+    await pressButton(buttonName);
+    await layOutMap();
+
+    expect(await screen.findByRole('button', { name: shownName })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: hiddenName })).toBeNull();
+  });
+
+  test('one without a place on the map is left out', async () => {
+    const places = TEST_PLACES.filter(place => place.category !== 'medical');
+    await launchApp({ feed: createMapFeed({ places }) });
+
+    await openTab('Info');
+
+    expect(await screen.findByRole('button', { name: 'Exits' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'First aid' })).toBeNull();
+  });
 });
 
 describe('a section', () => {
