@@ -129,7 +129,9 @@ export function fitCamera(frame, planPoints) {
 /** Moves `camera` into a new frame. A taller viewport enlarges the plan in proportion. */
 export function reframeCamera(previousFrame, frame, camera) {
   if (frame.height === previousFrame.height) {
-    return zoomCamera(frame, camera, 1, getAreaCenter(frame));
+    const isWholePlan = camera.scale <= previousFrame.minScale;
+    const factor = isWholePlan ? frame.minScale / camera.scale : 1;
+    return zoomCamera(frame, camera, factor, getAreaCenter(frame));
   }
   const planPoint = toPlanPoint(previousFrame, camera, getAreaCenter(previousFrame));
   return centerCamera(frame, planPoint, (camera.scale * frame.height) / previousFrame.height);

@@ -92,3 +92,13 @@ test('a taller viewport enlarges the plan about its center', () => {
     offsetY: 0,
   });
 });
+
+test('the whole plan stays in view when a banner covers the top', () => {
+  const frame = createFrame({ ...FRAME_OPTIONS, insets: { top: 400, bottom: 0 } });
+
+  expect(reframeCamera(FRAME, frame, WHOLE_PLAN)).toEqual({
+    scale: 0.125,
+    offsetX: 100,
+    offsetY: 400,
+  });
+});

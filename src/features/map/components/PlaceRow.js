@@ -26,7 +26,7 @@ export const PlaceRow = memo(function PlaceRow({ place, distanceMeters = null, o
         aria-label={[place.name, categoryName, distance].filter(Boolean).join(', ')}
         leading={<PlaceIcon category={getPlaceCategory(place)} size={40} />}
         title={place.name}
-        subtitle={distance && isLargeText ? `${categoryName} · ${distance}` : categoryName}
+        subtitle={distance && isLargeText ? `${categoryName}\n${distance}` : categoryName}
         trailing={distance && !isLargeText ? distanceText : undefined}
         onPress={() => onPress(place)}
       />

@@ -27,8 +27,11 @@ function MeasuredSiteMap({
   const safeArea = useSafeAreaInsets();
   const planImage = usePlanImage(siteMap);
   const [bannerHeight, setBannerHeight] = useState(0);
+  const { selectedPlace, target } = selection;
+  // On a small phone, the banner and the sheet together would leave no room for the pin.
+  const hasBanner = planImage.problem !== null && !selectedPlace;
   const controlsHeight = isFullScreen ? safeArea.top + BADGE_ROW_HEIGHT : TOGGLE_ROW_HEIGHT;
-  const top = controlsHeight + (planImage.problem ? bannerHeight : 0);
+  const top = controlsHeight + (hasBanner ? bannerHeight : 0);
   const safeBottom = isFullScreen ? safeArea.bottom : 0;
   const bottom = safeBottom + BUTTON_ROW_HEIGHT;
 
@@ -38,7 +41,6 @@ function MeasuredSiteMap({
     [bottom, sheetTop, siteMap, top, viewport],
   );
   const camera = useCamera(frame);
-  const { selectedPlace, target } = selection;
   useCameraTarget({ camera, frame, target, isLocked: Boolean(selectedPlace) });
 
   function zoomBy(factor) {
@@ -68,7 +70,7 @@ function MeasuredSiteMap({
             onChange={selection.setHiddenCategories}
           />
         )}
-        {planImage.problem && (
+        {hasBanner && (
           <View onLayout={event => setBannerHeight(event.nativeEvent.layout.height)}>
             <PlanBanner planImage={planImage} />
           </View>
