@@ -18,7 +18,7 @@ export async function editFeed(page, url, editsByKind) {
     } else if (value !== null) {
       const body = JSON.stringify(value);
       files.push({ name: file.name, hash: computeSha256(body) });
-      await page.route(`**/feed/${file.name}`, route => route.fulfill({ body }));
+      await page.route(`**/feed/${file.name}*`, route => route.fulfill({ body }));
     }
   }
   const json = { ...manifest, version: manifest.version + 1, files };
