@@ -8,6 +8,7 @@ export function createMetroConfig(port) {
   return mergeConfig(getDefaultConfig(PROJECT_ROOT), {
     reporter: { update() {} },
     server: { port },
+    watchFolders: [PROJECT_ROOT],
     resolver: {
       platforms: ['web'],
       blockList: [/\/\.generated\//],

@@ -2,6 +2,7 @@ import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { buildFeed } from '../../tools/content/buildFeed';
+import { readLockFile, writeLockFile } from '../../tools/content/records/lockFile';
 import { DEMO_STAFF_PIN } from '../demoStaffPin';
 import { PROJECT_ROOT } from './metroConfig';
 
@@ -31,10 +32,13 @@ export function createSampleFeed(workDirectory) {
     moveEvent: title => editEvent(title, row => ({ time: addOneHour(row.time) })),
     cancelEvent: title => editEvent(title, () => ({ cancelled: 'yes' })),
 
-    /** Keeps the output directory, so the version still rises above what a browser has stored. */
     async reset() {
+      const previousVersion = readLockFile(sourceDirectory)?.version ?? 0;
       await rm(sourceDirectory, { recursive: true, force: true });
       await cp(path.join(PROJECT_ROOT, 'content'), sourceDirectory, { recursive: true });
+      // The build's version must rise above the one that a browser has stored.
+      const lock = readLockFile(sourceDirectory);
+      writeLockFile(sourceDirectory, { ...lock, version: Math.max(lock.version, previousVersion) });
       await build();
     },
   };

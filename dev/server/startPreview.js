@@ -33,7 +33,6 @@ async function startPreview({ port, feedDirectory }) {
 
   const { httpServer } = await runServer(createMetroConfig(port), {
     host: HOST,
-    watch: true,
     unstable_extraMiddleware: createPreviewMiddleware({
       feedDirectory: feedDirectory ?? sampleFeed.outputDirectory,
       sampleFeed,

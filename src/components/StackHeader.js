@@ -6,8 +6,16 @@ import { createStylesHook } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { ICON_BUTTON_SIZE, IconButton } from './IconButton';
 
-/** `isOverlay` floats the header on a picture or the camera. `isModal` shows a close icon. */
-export function StackHeader({ title, badge, action, onBack, isOverlay = false, isModal = false }) {
+/** `isOverlay` makes the header transparent, for use on a picture. `isModal` shows a close icon. */
+export function StackHeader({
+  title,
+  badge,
+  action,
+  onBack,
+  isOverlay = false,
+  isModal = false,
+  style,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -18,6 +26,7 @@ export function StackHeader({ title, badge, action, onBack, isOverlay = false, i
         styles.header,
         isOverlay ? styles.overlay : styles.bordered,
         { paddingTop: top + SPACING.sm },
+        style,
       ]}
     >
       <IconButton
@@ -31,7 +40,6 @@ export function StackHeader({ title, badge, action, onBack, isOverlay = false, i
           <AppText
             variant="heading"
             role="heading"
-            color={isOverlay ? 'onScrim' : 'text'}
             numberOfLines={1}
             isCompact
             style={styles.title}
@@ -54,15 +62,12 @@ const useStyles = createStylesHook(colors => ({
     paddingHorizontal: GUTTER,
     paddingBottom: SPACING.sm,
   },
-  bordered: { borderBottomWidth: 1, borderBottomColor: colors.border },
-  overlay: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    zIndex: 1,
-    pointerEvents: 'box-none',
+  bordered: {
+    backgroundColor: colors.page,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
   },
+  overlay: { pointerEvents: 'box-none' },
   center: { flex: 1, alignItems: 'center', pointerEvents: 'none' },
   title: { maxWidth: '100%' },
   action: { width: ICON_BUTTON_SIZE },

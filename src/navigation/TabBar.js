@@ -84,6 +84,6 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.tabBar,
   },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: 10, paddingBottom: SPACING.xs + 2 },
-  dash: { width: 18, height: 3, borderRadius: 2 },
+  dash: { width: 18, height: 3, marginTop: 2, borderRadius: 2 },
   activeDash: { backgroundColor: colors.accent },
 }));

@@ -54,5 +54,6 @@ export async function advanceClock({ services }, durationMs) {
 }
 
 export function waitUntilTextIsGone(text) {
-  return waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  // Compares a count, because Jest takes seconds to format an element for each failed attempt.
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }

@@ -98,6 +98,16 @@ export const SCHEDULE_SCENES = [
   },
   { name: 'timeline', run: runSteps(pressLabel('common.dismiss'), starEvents, showTimeline) },
   { name: 'timeline-long-title', feedEdits: LONG_TITLE_EDITS, run: showTimeline },
+  { name: 'schedule-notice', run: ({ press }) => press(/Extra trams/) },
+  {
+    name: 'event-scrolled',
+    feedEdits: LONG_TITLE_EDITS,
+    run: runSteps(
+      openEvent('An evening'),
+      ({ page }) => page.getByText(/Six rounds/).hover(),
+      ({ page }) => page.mouse.wheel(0, 600),
+    ),
+  },
   { name: 'search', run: searchFor('') },
   { name: 'search-results', run: searchFor('mi') },
   { name: 'search-no-results', run: searchFor('xylophone') },

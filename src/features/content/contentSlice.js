@@ -59,3 +59,13 @@ export const selectIsOffline = state =>
 /** Returns the `Image` source of `imagePath`, or undefined while it is not on the phone. */
 export const selectImageSource = (state, imagePath) =>
   selectSnapshot(state).imageSources[imagePath] ?? state.content.downloadedImageSources[imagePath];
+
+export function selectIsPlaceOnMap(state, placeId) {
+  const { siteMap, placesById } = selectContent(state);
+  return Boolean(siteMap) && placesById.has(placeId);
+}
+
+export function selectIsCategoryOnMap(state, category) {
+  const { siteMap, places } = selectContent(state);
+  return Boolean(siteMap) && places.some(place => place.category === category);
+}

@@ -32,13 +32,3 @@ export const selectStationProgress = createSelector(
   [selectContent, selectScansByStationId, selectNowMs],
   listStationProgress,
 );
-
-export function selectIsPlaceOnMap(state, placeId) {
-  const { siteMap, placesById } = selectContent(state);
-  return Boolean(siteMap) && placesById.has(placeId);
-}
-
-export function selectIsCategoryOnMap(state, category) {
-  const { siteMap, places } = selectContent(state);
-  return Boolean(siteMap) && places.some(place => place.category === category);
-}

@@ -1,5 +1,5 @@
 import { Banner } from '../../../components/Banner';
-import { useAnnouncement } from '../useAnnouncement';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 
 /** An announced error inside a sheet or dialog, which would cover a toast. Empty without `text`. */
 export function ErrorMessage({ text }) {

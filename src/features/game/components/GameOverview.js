@@ -8,7 +8,8 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { GUTTER, SPACING } from '../../../theme/metrics';
-import { selectIsCategoryOnMap, selectPendingClaims, selectScans } from '../gameSelectors';
+import { selectIsCategoryOnMap } from '../../content/contentSlice';
+import { selectPendingClaims, selectScans } from '../gameSelectors';
 import { PointsCard } from './PointsCard';
 import { PrizeLadder } from './PrizeLadder';
 

@@ -9,7 +9,7 @@ import { SECOND_MS } from '../../../utils/durations';
 import { refreshPinLock } from '../claimThunks';
 import { selectPinLock } from '../gameSlice';
 import { getRemainingLockMs } from '../pinLock';
-import { useAnnouncement } from '../useAnnouncement';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useRunningClock } from '../useRunningClock';
 
 /** The staff's button, disabled with a countdown after too many wrong PINs. */

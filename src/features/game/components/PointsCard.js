@@ -8,7 +8,7 @@ import { Card } from '../../../components/Card';
 import { SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { selectPoints } from '../gameSelectors';
-import { ButtonRow } from './ButtonRow';
+import { ButtonRow } from '../../../components/ButtonRow';
 
 export function PointsCard() {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
-import { selectIsCategoryOnMap } from '../gameSelectors';
+import { selectIsCategoryOnMap } from '../../content/contentSlice';
 
 export function PrizeDeskRow() {
   const { t } = useTranslation();

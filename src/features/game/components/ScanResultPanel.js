@@ -6,9 +6,9 @@ import { Footer } from '../../../components/Footer';
 import { IconTile } from '../../../components/IconTile';
 import { GUTTER, RADII, SPACING } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/ThemeProvider';
-import { useAnnouncement } from '../useAnnouncement';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useScanResultContent } from '../useScanResultContent';
-import { ButtonRow } from './ButtonRow';
+import { ButtonRow } from '../../../components/ButtonRow';
 
 export function ScanResultPanel({ result, onDone, onContinue }) {
   const { t } = useTranslation();

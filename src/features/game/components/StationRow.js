@@ -10,7 +10,7 @@ import { ListRow } from '../../../components/ListRow';
 import { GUTTER, SPACING } from '../../../theme/metrics';
 import { selectNowMs } from '../../content/clockSlice';
 import { useDateFormat } from '../../content/useDateFormat';
-import { selectIsPlaceOnMap } from '../gameSelectors';
+import { selectIsPlaceOnMap } from '../../content/contentSlice';
 import { useMomentFormat } from '../useMomentFormat';
 
 const APPEARANCES = {

@@ -14,7 +14,7 @@ import { PrizeDeskRow } from '../components/PrizeDeskRow';
 import { ScanHistory } from '../components/ScanHistory';
 import { StaffPinSheet } from '../components/StaffPinSheet';
 import { selectClaim } from '../gameSlice';
-import { useAnnouncement } from '../useAnnouncement';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 
 export function ClaimScreen({ route }) {
   const { t } = useTranslation();

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Icon } from '../../../components/Icon';
 import { ListGroup, ListRow } from '../../../components/ListRow';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
-import { SPACING } from '../../../theme/metrics';
 import { normalizeText } from '../../../utils/normalizeText';
 import { toggleItem } from '../../../utils/toggleItem';
 import { selectContent } from '../../content/contentSlice';
@@ -80,23 +79,13 @@ export function StageSheet({ isVisible, stageIds, onChange, onClose }) {
       title={t('schedule.chooseStages')}
       onClose={onClose}
       footer={
-        <View style={styles.buttons}>
-          <Button
-            variant="secondary"
-            label={t('schedule.allStages')}
-            onPress={showAllStages}
-            style={styles.button}
-          />
-          <Button label={t('common.done')} onPress={onClose} style={styles.button} />
-        </View>
+        <ButtonRow>
+          <Button variant="secondary" label={t('schedule.allStages')} onPress={showAllStages} />
+          <Button label={t('common.done')} onPress={onClose} />
+        </ButtonRow>
       }
     >
       <SearchableStageOptions stageIds={stageIds} onChange={onChange} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
-});

@@ -5,6 +5,7 @@ import { toggleStar } from '../../stars/starsSlice';
 
 const COLORS = {
   plain: { starred: 'accentText', unstarred: 'textTertiary' },
+  inset: { starred: 'accentText', unstarred: 'text' },
   overlay: { starred: 'accent', unstarred: 'onScrim' },
 };
 

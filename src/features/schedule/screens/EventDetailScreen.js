@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +13,7 @@ import { StackHeader } from '../../../components/StackHeader';
 import { GUTTER, RADII, SPACING } from '../../../theme/metrics';
 import { OfflineBadge } from '../../content/components/OfflineBadge';
 import { StackScreen } from '../../content/components/StackScreen';
-import { selectContent, selectEvent } from '../../content/contentSlice';
+import { selectEvent, selectIsPlaceOnMap, selectStage } from '../../content/contentSlice';
 import { ReminderPicker } from '../../reminders/components/ReminderPicker';
 import { selectStar } from '../../stars/starsSlice';
 import { EventArtwork } from '../components/EventArtwork';
@@ -22,6 +23,7 @@ import { StatusBarScrim } from '../components/StatusBarScrim';
 
 const ARTWORK_HEIGHT_RATIO = 0.37;
 const CARD_OVERLAP = 56;
+const HEADER_HEIGHT = 60;
 
 function RemovedEvent({ eventId, onBack }) {
   const { t } = useTranslation();
@@ -45,25 +47,40 @@ function RemovedEvent({ eventId, onBack }) {
 function EventDetail({ event, navigation }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const isStarred = useSelector(state => Boolean(selectStar(state, event.id)));
-  const { stagesById, placesById, siteMap } = useSelector(selectContent);
-  const { placeId } = stagesById.get(event.stageId);
-  const isOnMap = siteMap !== null && placesById.has(placeId);
+  const placeId = useSelector(state => selectStage(state, event.stageId)?.placeId);
+  const isOnMap = useSelector(state => selectIsPlaceOnMap(state, placeId));
+  const [isHeaderOnArtwork, setIsHeaderOnArtwork] = useState(true);
+  const artworkHeight = height * ARTWORK_HEIGHT_RATIO;
+
+  function updateHeader({ nativeEvent }) {
+    const cardTop = artworkHeight - CARD_OVERLAP - nativeEvent.contentOffset.y;
+    setIsHeaderOnArtwork(cardTop > top + HEADER_HEIGHT);
+  }
 
   return (
     <Page>
       <StackHeader
-        isOverlay
+        isOverlay={isHeaderOnArtwork}
+        title={isHeaderOnArtwork ? undefined : event.title}
         badge={<OfflineBadge />}
-        action={<StarButton event={event} isStarred={isStarred} variant="overlay" />}
+        action={
+          <StarButton
+            event={event}
+            isStarred={isStarred}
+            variant={isHeaderOnArtwork ? 'overlay' : 'inset'}
+          />
+        }
         onBack={() => navigation.goBack()}
+        style={styles.header}
       />
-      <ScrollView contentContainerStyle={{ paddingBottom: SPACING.lg + (isOnMap ? 0 : bottom) }}>
-        <EventArtwork
-          event={event}
-          style={[styles.artwork, { height: height * ARTWORK_HEIGHT_RATIO }]}
-        />
+      <ScrollView
+        scrollEventThrottle={16}
+        onScroll={updateHeader}
+        contentContainerStyle={{ paddingBottom: SPACING.lg + (isOnMap ? 0 : bottom) }}
+      >
+        <EventArtwork event={event} style={[styles.artwork, { height: artworkHeight }]} />
         <View style={styles.body}>
           <EventSummaryCard event={event} />
           <ReminderPicker event={event} />
@@ -74,7 +91,7 @@ function EventDetail({ event, navigation }) {
           )}
         </View>
       </ScrollView>
-      <StatusBarScrim />
+      {isHeaderOnArtwork && <StatusBarScrim />}
       {isOnMap && (
         <Footer>
           <Button
@@ -103,6 +120,7 @@ export function EventDetailScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   artwork: { borderBottomLeftRadius: RADII.sheet, borderBottomRightRadius: RADII.sheet },
   body: { marginTop: -CARD_OVERLAP, gap: SPACING.md, paddingHorizontal: GUTTER },
   description: { marginTop: SPACING.xs },

@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../../theme/metrics';
+import { SPACING } from '../theme/metrics';
 
 /** Buttons side by side, or stacked where their labels need the width. */
 export function ButtonRow({ children }) {
