@@ -1,4 +1,5 @@
 import { SAMPLE_POSITIONS } from '../../fakes/fakeLocation';
+import { SAMPLE_STATION_CODES } from '../../sampleStationCodes';
 
 const TRANSITION_MS = 500;
 const FIX_TIMEOUT_MS = 20_000;
@@ -27,6 +28,19 @@ const locate = pressKey('map.locateMe');
 const openList = pressKey('map.search');
 const zoomIn = pressKey('map.zoomIn');
 const loseFix = controlLocation('setPosition', null);
+
+async function scanOldOak({ openTab, page, press, t }) {
+  await openTab('Game');
+  await press(new RegExp(`^${t('game.scan')}$`));
+  await page.waitForFunction(() => window.services.camera.isRunning);
+  await page.evaluate(
+    code => window.services.camera.emitFrame(code),
+    SAMPLE_STATION_CODES['Old Oak'],
+  );
+  await press(t('game.scanner.scanAnother'));
+  await press(t('common.close'));
+  await openTab('Map');
+}
 
 const addCoveredPlaces = places => [
   ...places,
@@ -69,6 +83,8 @@ export const MAP_SCENES = [
   }),
   createMapScene('map-place', [openList, typeQuery('main gate'), pressPlace('Main Gate')]),
   createMapScene('map-station', [pressPlace('Fountain')]),
+  createMapScene('map-station-found', [scanOldOak, pressPlace('Old Oak')]),
+  createMapScene('map-category', [({ openTab }) => openTab('Game'), pressKey('game.findStations')]),
   createMapScene('map-covered-place', [pressPlace('Food Court')], {
     feedEdits: { places: addCoveredPlaces },
   }),

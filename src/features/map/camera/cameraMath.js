@@ -108,6 +108,10 @@ export function centerCamera(frame, planPoint, requestedScale) {
   return panCamera(frame, camera, center.x - screenPoint.x, center.y - screenPoint.y);
 }
 
+export function getWholePlanCamera(frame) {
+  return centerCamera(frame, { x: 0.5, y: 0.5 }, frame.minScale);
+}
+
 /** The scale that shows a place with its surroundings. */
 export function getFocusScale(frame) {
   return frame.minScale * FOCUS_ZOOM;
@@ -129,9 +133,10 @@ export function fitCamera(frame, planPoints) {
 /** Moves `camera` into a new frame. A taller viewport enlarges the plan in proportion. */
 export function reframeCamera(previousFrame, frame, camera) {
   if (frame.height === previousFrame.height) {
-    const isWholePlan = camera.scale <= previousFrame.minScale;
-    const factor = isWholePlan ? frame.minScale / camera.scale : 1;
-    return zoomCamera(frame, camera, factor, getAreaCenter(frame));
+    const wasWholePlan = camera.scale <= previousFrame.minScale;
+    return wasWholePlan && frame.minScale !== previousFrame.minScale
+      ? getWholePlanCamera(frame)
+      : zoomCamera(frame, camera, 1, getAreaCenter(frame));
   }
   const planPoint = toPlanPoint(previousFrame, camera, getAreaCenter(previousFrame));
   return centerCamera(frame, planPoint, (camera.scale * frame.height) / previousFrame.height);

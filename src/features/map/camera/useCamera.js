@@ -7,7 +7,7 @@ import {
   withDecay,
   withTiming,
 } from 'react-native-reanimated';
-import { centerCamera, getOffsetRanges, getZoomLevel } from './cameraMath';
+import { getOffsetRanges, getWholePlanCamera, getZoomLevel } from './cameraMath';
 
 const TRANSITION = { duration: 320, easing: Easing.out(Easing.cubic) };
 
@@ -17,7 +17,7 @@ const TRANSITION = { duration: 320, easing: Easing.out(Easing.cubic) };
  */
 export function useCamera(frame) {
   const { minScale } = frame;
-  const [initialCamera] = useState(() => centerCamera(frame, { x: 0.5, y: 0.5 }, minScale));
+  const [initialCamera] = useState(() => getWholePlanCamera(frame));
   const scale = useSharedValue(initialCamera.scale);
   const offsetX = useSharedValue(initialCamera.offsetX);
   const offsetY = useSharedValue(initialCamera.offsetY);
