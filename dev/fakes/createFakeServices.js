@@ -40,7 +40,7 @@ export function createFakeServices({
     deviceInfo: createFakeDeviceInfo({ locale }),
     fileSystem: createFakeFileSystem(fileEntries),
     linking: createFakeLinking(),
-    location: createFakeLocation({ clock }),
+    location: createFakeLocation(),
     network: createFakeNetwork(),
     notifications: createFakeNotifications({ clock }),
     share: createFakeShare(),

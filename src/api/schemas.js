@@ -104,6 +104,9 @@ const siteMapSchema = object({
   imagePath: relativePath.required(),
   widthPx: sitePlanPixels,
   heightPx: sitePlanPixels,
+  edgeColor: createCheckedString('a color as #rrggbb', value =>
+    /^#[0-9a-f]{6}$/i.test(value),
+  ).nullable(),
   bounds: object({
     nwLat: latitude,
     nwLng: longitude,

@@ -1,6 +1,7 @@
-import { useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
+import { BRAND_COLORS } from '../theme/colors';
 
 const ANIMATION_MS = 220;
 
@@ -11,6 +12,16 @@ const ANIMATION_MS = 220;
 export function AppModal({ onClose, onHidden, ...modalProps }) {
   const { width, height } = useWindowDimensions();
   const durationMs = useReducedMotion() ? 1 : ANIMATION_MS;
+  // The library's own backdrop is an unnamed stop for screen readers, which use the close button.
+  const backdrop = (
+    <Pressable
+      accessible={false}
+      focusable={false}
+      aria-hidden
+      onPress={onClose}
+      style={styles.backdrop}
+    />
+  );
 
   return (
     <Modal
@@ -25,10 +36,12 @@ export function AppModal({ onClose, onHidden, ...modalProps }) {
       navigationBarTranslucent
       useNativeDriver
       useNativeDriverForBackdrop
-      onBackdropPress={onClose}
+      customBackdrop={backdrop}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
       {...modalProps}
     />
   );
 }
+
+const styles = StyleSheet.create({ backdrop: { flex: 1, backgroundColor: BRAND_COLORS.black } });

@@ -16,7 +16,7 @@ import { IconButton } from './IconButton';
 
 const CLOSE_DRAG_DISTANCE = 60;
 
-function SheetPanel({ title, subtitle, footer, onClose, children }) {
+function SheetPanel({ title, subtitle, footer, onClose, onLayout, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -38,7 +38,9 @@ function SheetPanel({ title, subtitle, footer, onClose, children }) {
 
   return (
     <Animated.View
+      testID="sheet-panel"
       onAccessibilityEscape={onClose}
+      onLayout={onLayout}
       style={[styles.panel, { paddingBottom: Math.max(bottom, GUTTER) }, dragStyle]}
     >
       <GestureDetector gesture={dragGesture}>

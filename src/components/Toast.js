@@ -7,8 +7,8 @@ import { AppText } from './AppText';
 import { useServices } from './ServicesProvider';
 
 const TOAST_DURATION_MS = 4000;
-// Clears the tab bar and a screen's footer button.
-const BOTTOM_OFFSET = 92;
+// Clears the tab bar with the map's buttons above it, and a screen's footer.
+const BOTTOM_OFFSET = 132;
 
 const ToastContext = createContext(null);
 

@@ -50,7 +50,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   const activeRoute = state.routes[state.index];
 
   function selectTab(route) {
-    // Scroll views listen for this event to return to their top.
+    // A focused screen listens for this event to return to its initial position.
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     navigation.navigate(route.name);
   }

@@ -271,8 +271,8 @@ describe('the sheet', () => {
     await launchMap();
     await tapPin('Żabia Gate, Entrance or exit');
 
-    const body = await screen.findByTestId('place-details');
-    fireEvent(body, 'layout', { nativeEvent: { layout: { height: 200 } } });
+    const panel = await screen.findByTestId('sheet-panel');
+    fireEvent(panel, 'layout', { nativeEvent: { layout: { height: 292 } } });
 
     // The window is 640 high, so the sheet starts at 348; the plan ends there, 40 below the pin.
     await waitForMarkerPoint('Żabia Gate, Entrance or exit', { x: 200, y: 308 });

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceClock,
   launchApp,
+  openTab,
   pressButton,
   pressControl,
   pullToRefresh,
@@ -122,6 +123,25 @@ describe('time', () => {
     await launchApp({ now: '2027-05-22 00:10' });
 
     expect(await screen.findByRole('button', { name: 'Today, Friday 21 May' })).toBeSelected();
+  });
+
+  test('pressing the open Schedule tab returns to the current day', async () => {
+    await launchApp();
+    await pressButton('Sunday 23 May');
+
+    await openTab('Schedule');
+
+    expect(await screen.findByRole('button', { name: 'Today, Friday 21 May' })).toBeSelected();
+  });
+
+  test('returning from another tab keeps the chosen day', async () => {
+    await launchApp();
+    await pressButton('Sunday 23 May');
+    await openTab('Info');
+
+    await openTab('Schedule');
+
+    expect(await screen.findByRole('button', { name: 'Sunday 23 May' })).toBeSelected();
   });
 
   test('the heading of an event after midnight names its calendar day', async () => {

@@ -43,3 +43,14 @@ test('a sync keeps the scroll position', async () => {
 
   expect(await row.boundingBox()).toEqual(boxBefore);
 });
+
+test('a tap beside a sheet closes it', async () => {
+  const page = await openPreview();
+  await page.getByRole('button', { name: 'Stage', exact: true }).click();
+  const heading = page.getByRole('heading', { name: 'Choose stages' });
+  await heading.hover();
+
+  await page.mouse.click(200, 30);
+
+  await expect(heading.waitFor({ state: 'detached' })).resolves.toBeUndefined();
+});

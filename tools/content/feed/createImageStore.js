@@ -2,6 +2,7 @@ import { LIMITS } from '../../../src/api/limits';
 import { BRAND_COLORS } from '../../../src/theme/colors';
 import { InputError } from '../diagnostics';
 import { computeSha256 } from '../utils/computeSha256';
+import { findEdgeColor } from './findEdgeColor';
 import { createHashedFile, readHashedFile } from './hashedFiles';
 import { SEED_DIRECTORY } from './seedDirectory';
 
@@ -15,7 +16,8 @@ async function convertImage(sourceBytes, { baseName, maxPixels, quality }) {
     const image = sharp(sourceBytes, { autoOrient: true });
     const { format, autoOrient: sourceSize } = await image.metadata();
     // Vector artwork scales up without loss, but a plan keeps its own size for pixel positions.
-    const withoutEnlargement = format !== 'svg' || baseName === SITE_PLAN.baseName;
+    const isSitePlan = baseName === SITE_PLAN.baseName;
+    const withoutEnlargement = format !== 'svg' || isSitePlan;
     const { data, info } = await image
       .resize({ width: maxPixels, height: maxPixels, fit: 'inside', withoutEnlargement })
       // Dark lines on a transparent background would vanish in the app's dark theme.
@@ -25,7 +27,8 @@ async function convertImage(sourceBytes, { baseName, maxPixels, quality }) {
     const file = createHashedFile(baseName, 'webp', data);
     const size = { width: info.width, height: info.height };
     const { width: sourceWidth, height: sourceHeight } = sourceSize;
-    return { file, conversion: { name: file.name, ...size, sourceWidth, sourceHeight } };
+    const edgeColor = isSitePlan ? await findEdgeColor(sharp(data)) : undefined;
+    return { file, conversion: { name: file.name, ...size, sourceWidth, sourceHeight, edgeColor } };
   } catch (error) {
     const [cause] = error.message.split('\n');
     throw new InputError(`Not a readable image (${cause}). Save it as PNG, JPEG, WebP or SVG.`);

@@ -110,6 +110,15 @@ it('renders an SVG plan at its own size', async () => {
   expect(feed.sitemap).toMatchObject({ widthPx: 300, heightPx: 200 });
 });
 
+it("publishes the color of the plan's border", async () => {
+  const centerShape = '<rect x="20" y="20" width="260" height="160" fill="white"/></svg>';
+  const plan = createSvg(300, 200, 'black').replace('</svg>', centerShape);
+
+  const { feed } = await buildOnce({ 'site-plan.svg': plan });
+
+  expect(feed.sitemap.edgeColor).toBe('#000000');
+});
+
 it('scales an oversized plan to the limit and keeps its pixel positions', async () => {
   const { feed } = await buildOnce({
     'site-plan.svg': createSvg(8192, 100),

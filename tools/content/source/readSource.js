@@ -16,8 +16,8 @@ function createSiteMap(sitePlan, places, bounds, diagnostics) {
       message: '"Locate me" needs bounds, or three places with lat and lng.',
     });
   }
-  const { name, width, height } = sitePlan;
-  return { imagePath: name, widthPx: width, heightPx: height, bounds, controlPoints };
+  const { name, width, height, edgeColor } = sitePlan;
+  return { imagePath: name, widthPx: width, heightPx: height, edgeColor, bounds, controlPoints };
 }
 
 /**

@@ -1,4 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -20,6 +22,8 @@ export function GameScreen() {
   const { t } = useTranslation();
   const stations = useSelector(selectStationProgress);
   const foundCount = useSelector(state => selectScans(state).length);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   if (stations.length === 0) {
     return (
@@ -36,6 +40,7 @@ export function GameScreen() {
       subtitle={t('game.progress', { found: foundCount, count: stations.length })}
     >
       <FlashList
+        ref={listRef}
         data={stations}
         renderItem={renderStation}
         keyExtractor={getStationKey}

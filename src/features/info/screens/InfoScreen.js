@@ -1,4 +1,5 @@
-import { Fragment } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { Fragment, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { EmptyState } from '../../../components/EmptyState';
@@ -24,6 +25,8 @@ export function InfoScreen({ navigation }) {
   const articleSections = useSelector(selectArticleSections);
   const contactSections = useSelector(selectContactSections);
   const subtitle = [formatDayRange(days, dateFormat), festival.venue].filter(Boolean).join(' · ');
+  const scrollViewRef = useRef(null);
+  useScrollToTop(scrollViewRef);
 
   const settingsButton = (
     <IconButton
@@ -35,7 +38,7 @@ export function InfoScreen({ navigation }) {
 
   return (
     <TabScreen title={t('common.tabs.Info')} subtitle={subtitle} actions={settingsButton}>
-      <ScrollContent>
+      <ScrollContent ref={scrollViewRef}>
         <SafetyShortcuts />
         <NoticeBanner />
         {articleSections.length > 0 && (

@@ -12,7 +12,16 @@ import { PlanImage } from './PlanImage';
 import { PositionDot } from './PositionDot';
 
 /** The plan, its pins and the position dot, under the map's gestures. */
-export function MapCanvas({ frame, camera, planImage, places, selectedPlace, dot, onOpenPlace }) {
+export function MapCanvas({
+  frame,
+  camera,
+  planImage,
+  edgeColor,
+  places,
+  selectedPlace,
+  dot,
+  onOpenPlace,
+}) {
   const { isDark } = useTheme();
   const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_MAX_FONT_SCALE);
   const pins = usePins({ places, frame, camera, fontScale });
@@ -39,7 +48,10 @@ export function MapCanvas({ frame, camera, planImage, places, selectedPlace, dot
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.canvas}>
+      <View
+        collapsable={false}
+        style={[styles.canvas, { backgroundColor: edgeColor ?? MAP_COLORS.ground }]}
+      >
         {planImage.source && (
           <PlanImage
             source={planImage.source}
@@ -68,7 +80,7 @@ export function MapCanvas({ frame, camera, planImage, places, selectedPlace, dot
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1, overflow: 'hidden', backgroundColor: MAP_COLORS.ground },
+  canvas: { flex: 1, overflow: 'hidden' },
   markerLayer: { position: 'absolute', top: 0, left: 0 },
   nightTint: { backgroundColor: MAP_COLORS.nightTint },
 });

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Sheet } from '../../../components/Sheet';
-import { GUTTER, SPACING } from '../../../theme/metrics';
+import { SPACING } from '../../../theme/metrics';
 import { formatDistance } from '../location/distance';
 import { selectGeoProjection, selectPlaceEvents } from '../mapSelectors';
 import { getCategoryName } from '../placeCategories';
@@ -19,7 +19,6 @@ import { StageEvents } from './StageEvents';
 const BACKDROP_OPACITY = 0.05;
 // The body scrolls beyond this share of the window, which leaves room for the pin.
 const MAX_BODY_HEIGHT_RATIO = 0.44;
-const HEADER_HEIGHT = 76;
 
 function PlaceDetails({ place, coveredPlaces, onOpenPlace }) {
   const { t } = useTranslation();
@@ -55,7 +54,6 @@ export function PlaceSheet({ selection, position, onTopChange }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const windowHeight = useSafeAreaFrame().height;
-  const bottomPadding = Math.max(useSafeAreaInsets().bottom, GUTTER);
   const projection = useSelector(selectGeoProjection);
   const place = useLastValue(selection.selectedPlace);
   const coveredPlaces = useLastValue(selection.coveredPlaces);
@@ -74,14 +72,11 @@ export function PlaceSheet({ selection, position, onTopChange }) {
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
       backdropOpacity={BACKDROP_OPACITY}
       onClose={selection.closePlace}
+      onLayout={({ nativeEvent: { layout } }) => onTopChange(windowHeight - layout.height)}
       onHidden={() => onTopChange(Infinity)}
     >
       <ScrollView
-        testID="place-details"
         nestedScrollEnabled
-        onLayout={({ nativeEvent: { layout } }) =>
-          onTopChange(windowHeight - bottomPadding - layout.height - HEADER_HEIGHT)
-        }
         style={{ maxHeight: windowHeight * MAX_BODY_HEIGHT_RATIO }}
         contentContainerStyle={styles.body}
       >

@@ -53,6 +53,7 @@ function MeasuredSiteMap({
         frame={frame}
         camera={camera}
         planImage={planImage}
+        edgeColor={siteMap.edgeColor}
         places={selection.shownPlaces}
         selectedPlace={selectedPlace}
         dot={locateMe.dot}

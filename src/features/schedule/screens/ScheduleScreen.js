@@ -19,10 +19,11 @@ import { FilterChips } from '../components/FilterChips';
 import { ScheduleEmptyState } from '../components/ScheduleEmptyState';
 import { filterEvents, NO_FILTERS } from '../scheduleFilters';
 import { Timeline } from '../timeline/Timeline';
+import { useChosenDate } from '../useChosenDate';
 
 export function ScheduleScreen({ navigation }) {
   const { t } = useTranslation();
-  const [chosenDate, setChosenDate] = useState(null);
+  const { chosenDate, choiceCount, chooseDate } = useChosenDate();
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isTimeline, setIsTimeline] = useState(false);
 
@@ -62,7 +63,7 @@ export function ScheduleScreen({ navigation }) {
             days={days}
             selectedDate={day.date}
             todayDate={todayDate}
-            onSelect={setChosenDate}
+            onSelect={chooseDate}
           />
           <FilterChips filters={filters} onChange={setFilters} />
           <FestivalTimeNote epochMs={day.startMs} style={styles.message} />
@@ -72,8 +73,12 @@ export function ScheduleScreen({ navigation }) {
       <NoticeBanner style={styles.message} />
       {filters.isStarredOnly && <CalendarExportRow style={styles.message} />}
       {events.length > 0 ? (
-        // The key resets the scroll position for another day or filter, and for nothing else.
-        <EventsView key={JSON.stringify([day.date, filters])} day={day} events={events} />
+        // The key resets the scroll position when a day or a filter is chosen, and only then.
+        <EventsView
+          key={JSON.stringify([day.date, choiceCount, filters])}
+          day={day}
+          events={events}
+        />
       ) : (
         <ScheduleEmptyState
           day={day}
