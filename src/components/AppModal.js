@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { BRAND_COLORS } from '../theme/colors';
@@ -9,7 +9,7 @@ const ANIMATION_MS = 220;
  * The backdrop and transitions of Sheet and Dialog. iOS cannot present a modal while another is
  * closing, so open the next one from `onHidden`.
  */
-export function AppModal({ onClose, onHidden, ...modalProps }) {
+export function AppModal({ onClose, onShown, onHidden, ...modalProps }) {
   const { width, height } = useWindowDimensions();
   const durationMs = useReducedMotion() ? 1 : ANIMATION_MS;
   // The library's own backdrop is an unnamed stop for screen readers, which use the close button.
@@ -38,7 +38,9 @@ export function AppModal({ onClose, onHidden, ...modalProps }) {
       useNativeDriverForBackdrop
       customBackdrop={backdrop}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      onModalShow={onShown}
+      // On iOS, onModalHide comes before UIKit has dismissed the modal.
+      {...(Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden })}
       {...modalProps}
     />
   );

@@ -70,13 +70,14 @@ function SheetPanel({ title, subtitle, footer, onClose, onLayout, children }) {
 }
 
 /** A bottom sheet with a scrolling body. It closes by button, backdrop, back key or a drag. */
-export function Sheet({ isVisible, onHidden, backdropOpacity = 0.6, ...panelProps }) {
+export function Sheet({ isVisible, onShown, onHidden, backdropOpacity = 0.6, ...panelProps }) {
   const styles = useStyles();
 
   return (
     <AppModal
       isVisible={isVisible}
       onClose={panelProps.onClose}
+      onShown={onShown}
       onHidden={onHidden}
       backdropOpacity={backdropOpacity}
       style={styles.modal}

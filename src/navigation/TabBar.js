@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
@@ -16,6 +16,10 @@ const TAB_ICONS = {
 };
 const ACTIVE_ICON_SCALE = 1.18;
 
+// iOS has no trait for "tab": VoiceOver announces a button in a "tabbar" as one.
+export const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
+const TAB_BAR_ROLE = Platform.select({ ios: 'tabbar', default: 'tablist' });
+
 function Tab({ name, isActive, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -27,7 +31,7 @@ function Tab({ name, isActive, onPress }) {
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={label}
       aria-selected={isActive}
       onPress={onPress}
@@ -61,7 +65,11 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   return (
     <View style={styles.container}>
       <StorageBanner />
-      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View
+        testID="tab-bar"
+        accessibilityRole={TAB_BAR_ROLE}
+        style={[styles.bar, { paddingBottom: insets.bottom }]}
+      >
         {state.routes.map(route => (
           <Tab
             key={route.key}

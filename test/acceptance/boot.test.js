@@ -2,7 +2,7 @@ import { DocumentDirectoryPath, exists } from '@dr.pogodin/react-native-fs';
 import NetInfo from '@react-native-community/netinfo';
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
-import { getStore, openTab, pressButton, waitForTabs } from '../helpers/launchApp';
+import { findSelectedTab, getStore, openTab, pressButton, waitForTabs } from '../helpers/launchApp';
 import { createTestFeed, TEST_FESTIVAL } from '../helpers/testFeed';
 import { createTestPhone, saveRecords } from '../helpers/testPhone';
 
@@ -61,7 +61,7 @@ test('index.js syncs, opens every tab, and keeps content and a star for an offli
   await pressButton('Star Neon Orchard');
   for (const tabName of ['Map', 'Game', 'Info']) {
     await openTab(tabName);
-    expect(await screen.findByRole('tab', { name: tabName, selected: true })).toBeVisible();
+    expect(await findSelectedTab(tabName)).toBeVisible();
   }
   await saveRecords(getStore());
   screen.unmount();

@@ -1,11 +1,12 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { App } from '../../App';
 import { changeCommitted, changeStaged } from '../../src/features/game/gameSlice';
 import { MapScreen } from '../../src/features/map/screens/MapScreen';
 import {
   getStore,
+  findSelectedTab,
   launchApp,
   openTab,
   pressButton,
@@ -71,7 +72,7 @@ describe('full screen', () => {
     await tapPin(FOOD_PIN);
 
     expect(await screen.findByRole('heading', { name: 'Food Court' })).toBeVisible();
-    expect(screen.queryAllByRole('tab', { includeHiddenElements: true })).toHaveLength(0);
+    expect(screen.queryAllByTestId('tab-bar', { includeHiddenElements: true })).toHaveLength(0);
   });
 
   test('keeps the Offline badge', async () => {
@@ -92,7 +93,7 @@ describe('full screen', () => {
     const isHandled = await act(async () => handleBackPress());
 
     expect(isHandled).toBe(true);
-    expect(await screen.findByRole('tab', { name: 'Map', selected: true })).toBeVisible();
+    expect(await findSelectedTab('Map')).toBeVisible();
   });
 });
 
@@ -196,7 +197,8 @@ describe('pins', () => {
   test('a screen reader opens a pin', async () => {
     await launchMap();
 
-    fireEvent(screen.getByRole('button', { name: FOOD_PIN }), 'accessibilityAction');
+    const eventName = Platform.select({ ios: 'accessibilityTap', android: 'accessibilityAction' });
+    fireEvent(screen.getByRole('button', { name: FOOD_PIN }), eventName);
 
     expect(await screen.findByText('Pierogi.')).toBeVisible();
   });

@@ -3,6 +3,7 @@ import { selectDevice } from '../../src/features/content/deviceSlice';
 import { claimPrize } from '../../src/features/game/claimThunks';
 import { submitScannedCode } from '../../src/features/game/scanThunks';
 import { chooseReminder } from '../../src/features/reminders/chooseReminder';
+import { TAB_ROLE } from '../../src/navigation/TabBar';
 import { MINUTE_MS } from '../../src/utils/durations';
 import { FAULTS } from '../fakeFeedServer';
 import {
@@ -206,7 +207,7 @@ describe('language', () => {
   test('follows the phone by default', async () => {
     await launchApp({ locale: 'pl-PL' });
 
-    expect(await screen.findByRole('tab', { name: 'Program' })).toBeVisible();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Program' })).toBeVisible();
   });
 
   test('a choice applies at once', async () => {
@@ -223,7 +224,7 @@ describe('language', () => {
 
     await restartApp(phone);
 
-    expect(await screen.findByRole('tab', { name: 'Program' })).toBeVisible();
+    expect(await screen.findByRole(TAB_ROLE, { name: 'Program' })).toBeVisible();
   });
 });
 

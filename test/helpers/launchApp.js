@@ -2,6 +2,7 @@ import { act, configure, fireEvent, screen, render, waitFor } from '@testing-lib
 import { RefreshControl } from 'react-native';
 import { Provider } from 'react-redux';
 import { App } from '../../App';
+import { TAB_ROLE } from '../../src/navigation/TabBar';
 import { createTestPhone, saveRecords } from './testPhone';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -18,7 +19,7 @@ export function renderApp(services) {
 }
 
 export async function waitForTabs() {
-  await screen.findAllByRole('tab', { includeHiddenElements: true });
+  await screen.findByTestId('tab-bar', { includeHiddenElements: true });
 }
 
 /** Takes the options of `createTestPhone` and resolves to that phone once the tabs show. */
@@ -42,7 +43,8 @@ export async function pressControl(role, name) {
 }
 
 export const pressButton = name => pressControl('button', name);
-export const openTab = name => pressControl('tab', name);
+export const openTab = name => pressControl(TAB_ROLE, name);
+export const findSelectedTab = name => screen.findByRole(TAB_ROLE, { name, selected: true });
 
 /** Pulls the schedule down and resolves when that sync has finished. */
 export async function pullToRefresh() {

@@ -16,6 +16,7 @@ export function CodeEntrySheet({ isVisible, onResult, onClose }) {
   const [text, setText] = useState('');
   const [errorText, setErrorText] = useState(null);
   const isSubmitting = useRef(false);
+  const inputRef = useRef(null);
   const isBlank = text.trim() === '';
 
   function changeText(newText) {
@@ -50,9 +51,12 @@ export function CodeEntrySheet({ isVisible, onResult, onClose }) {
       title={t('game.codeEntry.title')}
       subtitle={t('game.codeEntry.help')}
       footer={<Button label={t('game.codeEntry.submit')} disabled={isBlank} onPress={submitCode} />}
+      // With autoFocus, Android asks for the keyboard before the modal's window can show one.
+      onShown={() => inputRef.current?.focus()}
       onClose={onClose}
     >
       <TextField
+        ref={inputRef}
         label={t('game.codeEntry.label')}
         icon="keyboard-outline"
         placeholder={t('game.codeEntry.placeholder')}
@@ -60,7 +64,6 @@ export function CodeEntrySheet({ isVisible, onResult, onClose }) {
         maxLength={MAX_CODE_LENGTH}
         autoCapitalize="characters"
         autoComplete="off"
-        autoFocus
         enterKeyHint="done"
         spellCheck={false}
         submitBehavior="submit"

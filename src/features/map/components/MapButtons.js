@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ICON_BUTTON_SIZE, IconButton } from '../../../components/IconButton';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { GUTTER, RADII, SPACING } from '../../../theme/metrics';
 import { createStylesHook, useTheme } from '../../../theme/ThemeProvider';
 
@@ -13,9 +14,10 @@ function SearchingNote() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  useAnnouncement(t('map.locating'));
 
   return (
-    <View aria-live="polite" style={[styles.pill, styles.note]}>
+    <View style={[styles.pill, styles.note]}>
       <ActivityIndicator size="small" color={colors.info} />
       <AppText variant="label" isCompact>
         {t('map.locating')}

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { RADII } from '../../../theme/metrics';
@@ -14,7 +14,8 @@ const DOT_SCALE = 0.38;
 const SELECTED_SCALE = 1.2;
 const SELECTED_LABEL_SHIFT = 8;
 const TRANSITION = { duration: 160 };
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+// A screen reader's double tap arrives as this action on Android, and as onAccessibilityTap on iOS.
+const ACCESSIBILITY_ACTIONS = Platform.select({ android: [{ name: 'activate' }] });
 
 function PinLabel({ name, labelLevel, zoomLevel, isSelected }) {
   const styles = useStyles();
@@ -70,6 +71,7 @@ export const Pin = memo(function Pin({
       aria-selected={isSelected}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={() => onActivate(place)}
+      onAccessibilityTap={() => onActivate(place)}
       style={[styles.pin, isSelected && styles.selectedPin, positionStyle]}
     >
       <Animated.View style={iconStyle}>

@@ -8,6 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { SearchField } from '../../../components/SearchField';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { GUTTER, SPACING } from '../../../theme/metrics';
 import { StackScreen } from '../../content/components/StackScreen';
 import { PlaceRow } from '../components/PlaceRow';
@@ -57,6 +58,7 @@ export function PlaceListScreen({ navigation, route }) {
   );
   const results = useMemo(() => searchPlaceEntries(entries, query), [entries, query]);
   const countText = t('map.list.count', { count: results.length });
+  useAnnouncement(query !== '' && countText);
 
   const openPlace = useCallback(
     place => {
@@ -72,7 +74,7 @@ export function PlaceListScreen({ navigation, route }) {
         <View style={styles.search}>
           <SearchField label={t('map.list.placeholder')} value={query} onChangeText={setQuery} />
           {results.length > 0 && (
-            <AppText variant="overline" color="textSecondary" aria-live="polite" isCompact>
+            <AppText variant="overline" color="textSecondary" isCompact>
               {position ? `${countText} · ${t('map.list.nearestFirst')}` : countText}
             </AppText>
           )}

@@ -8,6 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { SearchField } from '../../../components/SearchField';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { GUTTER, SPACING } from '../../../theme/metrics';
 import { StackScreen } from '../../content/components/StackScreen';
 import { EventRow } from '../components/EventRow';
@@ -44,7 +45,7 @@ function SearchResults({ events, query }) {
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={{ paddingBottom: bottom + SPACING.lg }}
       ListHeaderComponent={
-        <AppText variant="overline" color="textSecondary" aria-live="polite" style={styles.row}>
+        <AppText variant="overline" color="textSecondary" style={styles.row}>
           {t('schedule.search.resultCount', { count: events.length })}
         </AppText>
       }
@@ -72,6 +73,7 @@ export function SearchScreen() {
   const [query, setQuery] = useState('');
   const searchIndex = useSelector(selectSearchIndex);
   const events = useMemo(() => searchEvents(searchIndex, query), [searchIndex, query]);
+  useAnnouncement(query !== '' && t('schedule.search.resultCount', { count: events.length }));
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
