@@ -29,6 +29,8 @@ async function startApp() {
     storageEntries: await createPersistentMap('storage'),
   });
   services.network.setIsConnected(!query.has('offline'));
+  // A reload acts as a restart, after which a phone still has the permission.
+  services.notifications.isAllowed = true;
   setInterval(() => services.clock.advance(TICK_MS), TICK_MS);
   showDueNotifications(services.notifications);
   // Browser tests and screenshots control the fakes through this global.

@@ -92,3 +92,9 @@ body,
 #panel button:hover {
   border-color: #fc0;
 }
+
+/* The web stack hides a covered screen with display: none, which would reset its scroll position. */
+#root div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

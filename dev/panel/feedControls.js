@@ -1,4 +1,5 @@
 import { clear } from 'idb-keyval';
+import { toTimestamp } from '../../src/utils/timestamps';
 
 const MOVED_TITLE = 'The Late Deadlines';
 const CANCELLED_TITLE = 'Paper Satellites';
@@ -36,14 +37,22 @@ export function createFeedControls({ network }) {
   ];
 }
 
-export function createResetControls() {
+export function createResetControls({ clock, network }) {
+  async function restartApp() {
+    const query = new URLSearchParams({ now: toTimestamp(clock.now()) });
+    if (!(await network.getIsConnected())) {
+      query.set('offline', '');
+    }
+    window.parent.location.assign(`/?${query}`);
+  }
+
   async function resetPreview() {
     await Promise.all([sendCommand('reset'), clear()]);
-    window.parent.location.reload();
+    window.parent.location.assign('/');
   }
 
   return [
-    { label: 'Restart the app', run: () => window.parent.location.reload() },
+    { label: 'Restart the app', run: restartApp },
     { label: 'Reset everything', run: resetPreview },
   ];
 }

@@ -71,7 +71,7 @@ export function renderControlPanel(element, services) {
     Camera: createCameraControls(services),
     Location: createLocationControls(services),
     Notifications: createNotificationControls(services),
-    App: createResetControls(),
+    App: createResetControls(services),
   };
   createRoot(element).render(<ControlPanel sections={sections} />);
 }

@@ -1,4 +1,6 @@
-import { Platform, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { BRAND_COLORS } from '../theme/colors';
@@ -6,18 +8,27 @@ import { BRAND_COLORS } from '../theme/colors';
 const ANIMATION_MS = 220;
 
 /**
- * The backdrop and transitions of Sheet and Dialog. iOS cannot present a modal while another is
- * closing, so open the next one from `onHidden`.
+ * The backdrop and transitions of Sheet and Dialog. It hides while another screen covers its own.
+ * iOS cannot present a modal while another is closing, so open the next one from `onHidden`.
  */
-export function AppModal({ onClose, onShown, onHidden, ...modalProps }) {
+export function AppModal({ isVisible, onClose, onShown, onHidden, children, ...modalProps }) {
+  const isFocused = useIsFocused();
   const { width, height } = useWindowDimensions();
   const durationMs = useReducedMotion() ? 1 : ANIMATION_MS;
+  const [isOpening, setIsOpening] = useState(true);
+
+  function finishOpening() {
+    setIsOpening(false);
+    onShown?.();
+  }
+
   // The library's own backdrop is an unnamed stop for screen readers, which use the close button.
   const backdrop = (
     <Pressable
       accessible={false}
       focusable={false}
       aria-hidden
+      disabled={isOpening}
       onPress={onClose}
       style={styles.backdrop}
     />
@@ -25,24 +36,30 @@ export function AppModal({ onClose, onShown, onHidden, ...modalProps }) {
 
   return (
     <Modal
+      isVisible={isVisible && isFocused}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
       backdropOpacity={0.6}
+      customBackdrop={backdrop}
       deviceWidth={width}
       deviceHeight={height}
       statusBarTranslucent
       navigationBarTranslucent
       useNativeDriver
       useNativeDriverForBackdrop
-      customBackdrop={backdrop}
       onBackButtonPress={onClose}
-      onModalShow={onShown}
+      onModalWillShow={() => setIsOpening(true)}
+      onModalShow={finishOpening}
       // On iOS, onModalHide comes before UIKit has dismissed the modal.
       {...(Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden })}
       {...modalProps}
-    />
+    >
+      {children}
+      {/* Absorbs the second tap of a double tap, which would press whatever slides under it. */}
+      {isOpening && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+    </Modal>
   );
 }
 

@@ -3,7 +3,13 @@ import { Modal } from 'react-native';
 import { submitScannedCode } from '../../src/features/game/scanThunks';
 import { findPointsTotal, launchGame } from '../helpers/gameActions';
 import { advanceClock, getStore, pressButton } from '../helpers/launchApp';
-import { createPrizeRecord, getStationCode, TEST_PIN, WRONG_PIN } from '../helpers/testGame';
+import {
+  createGameFeed,
+  createPrizeRecord,
+  getStationCode,
+  TEST_PIN,
+  WRONG_PIN,
+} from '../helpers/testGame';
 
 const CLAIM_CODE_PATTERN = /^[A-HJ-NP-Z2-9]{4} [A-HJ-NP-Z2-9]{4}$/;
 
@@ -172,4 +178,41 @@ test('My claims lists a claim with its state', async () => {
   expect(
     await screen.findByRole('button', { name: 'Cup, Ready to collect, Claimed at 20:15' }),
   ).toBeVisible();
+});
+
+test('the prize ladder lists the prizes by cost', async () => {
+  const prizes = [createPrizeRecord(), createPrizeRecord({ id: 'pin', name: 'Pin', cost: 10 })];
+
+  await launchGame({ prizes });
+
+  const names = await screen.findAllByText(/^(Cup|Pin)$/);
+  expect(names.map(name => name.props.children)).toEqual(['Pin', 'Cup']);
+});
+
+test('Prizes shows the stock and when it was last updated', async () => {
+  await launchPrizes();
+
+  expect(await screen.findByText('5 left')).toBeVisible();
+  expect(screen.getByText(/^Stock updated at 09:30/)).toBeVisible();
+});
+
+test('Prizes says when none are published', async () => {
+  await launchPrizes({ prizes: [] });
+
+  expect(await screen.findByText('Prizes aren’t published yet')).toBeVisible();
+});
+
+test('Claim shows the Offline badge', async () => {
+  await launchClaim();
+
+  expect(screen.getByText('Offline · updated 09:30')).toBeVisible();
+});
+
+test('an open claim says that it is gone once the next edition is synced', async () => {
+  const phone = await launchClaim();
+
+  phone.publish(createGameFeed({ festivalId: 'test-2028' }));
+  await act(async () => phone.services.network.setIsConnected(true));
+
+  expect(await screen.findByText('This claim isn’t here any more')).toBeVisible();
 });

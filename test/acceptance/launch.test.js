@@ -142,6 +142,7 @@ describe('the Offline badge', () => {
     ['Game', []],
     ['Game', ['Scan']],
     ['Game', [/^My claims/]],
+    ['Game', ['All prizes']],
     ['Info', []],
     ['Info', [/^Settings/]],
   ])('shows once on the %s tab after pressing %p', async (tabName, buttonNames) => {

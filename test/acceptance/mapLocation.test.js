@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import {
   advanceClock,
   getStore,
@@ -45,6 +46,14 @@ test('check 6: denied location is explained with Open settings and the map stays
   await waitUntilTextIsGone('Allow location access');
   await tapPin('Food Court, Food and drink');
   expect(await screen.findByRole('heading', { name: 'Food Court' })).toBeVisible();
+});
+
+test('the accuracy circle has the radius of the reported accuracy', async () => {
+  await locateAt({ ...ON_SITE, accuracyMeters: 100 });
+  const circle = await screen.findByTestId('accuracy-circle', { includeHiddenElements: true });
+
+  // 100 m is 88 points once the 1,000 m plan is zoomed to 880 points; the circle's radius is 100.
+  await waitFor(() => expect(getAnimatedStyle(circle).transform[2].scale).toBeCloseTo(0.88, 1));
 });
 
 test('Open settings opens the app’s settings after a denial', async () => {

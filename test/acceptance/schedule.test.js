@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceClock,
   launchApp,
@@ -132,6 +132,20 @@ describe('time', () => {
     await openTab('Schedule');
 
     expect(await screen.findByRole('button', { name: 'Today, Friday 21 May' })).toBeSelected();
+  });
+
+  test.each([
+    [29, 'Sunday 23 May'],
+    [30, 'Today, Friday 21 May'],
+  ])('after %i minutes in the background the selected day is %s', async (minuteCount, dayName) => {
+    const phone = await launchApp();
+    await pressButton('Sunday 23 May');
+
+    await act(async () => phone.services.appState.setIsActive(false));
+    await advanceClock(phone, minuteCount * 60_000);
+    await act(async () => phone.services.appState.setIsActive(true));
+
+    expect(await screen.findByRole('button', { name: dayName })).toBeSelected();
   });
 
   test('returning from another tab keeps the chosen day', async () => {

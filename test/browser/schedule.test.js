@@ -13,7 +13,9 @@ test('a starred act that the organiser moves shows its new time after an offline
 
   await page.getByRole('button', { name: 'Move The Late Deadlines by 1 h' }).click();
   await app.getByText('1 starred event has changed').waitFor();
-  await page.goto(`${process.env.PREVIEW_URL}?offline`);
+  await page.getByRole('button', { name: 'Go offline' }).click();
+  await page.getByRole('button', { name: 'Restart the app' }).click();
+  await page.waitForURL(/offline/);
   await app.getByRole('button', { name: 'Starred only' }).click();
 
   expect(await getRow(app, 'The Late Deadlines').getAttribute('aria-label')).toBe(
@@ -53,4 +55,31 @@ test('a tap beside a sheet closes it', async () => {
   await page.mouse.click(200, 30);
 
   await expect(heading.waitFor({ state: 'detached' })).resolves.toBeUndefined();
+});
+
+test('returning from an event keeps the scroll position', async () => {
+  const page = await openPreview();
+  const row = getRow(page, 'Neon Orchard');
+  await row.hover();
+  const boxBefore = await row.boundingBox();
+
+  await row.click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  expect(await row.boundingBox()).toEqual(boxBefore);
+});
+
+test('typing a search at full speed raises no error', async () => {
+  const page = await openPreview();
+  const errorMessages = [];
+  page.on('pageerror', error => errorMessages.push(error.message));
+  await page.getByRole('button', { name: 'Search' }).click();
+
+  for (const query of ['mira volt', 'late dead', 'paper sat']) {
+    await page.getByRole('searchbox').clear();
+    await page.getByRole('searchbox').pressSequentially(query);
+  }
+
+  await page.getByText('1 result').waitFor();
+  expect(errorMessages).toEqual([]);
 });

@@ -19,9 +19,23 @@ function createEvent(record) {
   };
 }
 
+// A hand-written feed may spell these as "game station", "prize_desk" and so on.
+const PLACE_CATEGORIES_BY_LETTERS = new Map([
+  ['gamestation', 'station'],
+  ['prizedesk', 'prizeDesk'],
+]);
+
+function createPlace(record) {
+  const letters = record.category.toLowerCase().replace(/[^a-z]/g, '');
+  return { ...record, category: PLACE_CATEGORIES_BY_LETTERS.get(letters) ?? record.category };
+}
+
+const RECORD_CONVERTERS = { events: createEvent, places: createPlace };
+
 /** Converts a valid JSON file to the app's form, once, so unchanged files keep their objects. */
 export function createDocument(name, value) {
-  return { name, value: getDocumentKind(name) === 'events' ? value.map(createEvent) : value };
+  const convertRecord = RECORD_CONVERTERS[getDocumentKind(name)];
+  return { name, value: convertRecord ? value.map(convertRecord) : value };
 }
 
 function createFestival(manifest, feedFestival, seedFestival) {

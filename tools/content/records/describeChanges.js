@@ -103,7 +103,9 @@ export function describeChanges(previousFeed, feed) {
     ...describeUpdate('the festival', listChangedFields(previousFeed.festival, feed.festival)),
     ...describeEventChanges(previousFeed, feed),
     ...describeRecordChanges('stage', previousFeed.stages, feed.stages),
-    ...(isEqual(previousFeed.sitemap, feed.sitemap) ? [] : ['Updated the site plan']),
+    ...(isEqual(previousFeed.sitemap, feed.sitemap)
+      ? []
+      : [`${feed.sitemap ? 'Updated' : 'Removed'} the site plan`]),
     ...describeRecordChanges('place', previousFeed.places, feed.places),
     ...describeRecordChanges('station', previousFeed.stations, feed.stations, {
       added: ': print its poster',

@@ -119,6 +119,15 @@ it("publishes the color of the plan's border", async () => {
   expect(feed.sitemap.edgeColor).toBe('#000000');
 });
 
+it('reports a deleted plan as removed', async () => {
+  const workspace = createWorkspace({ 'site-plan.svg': createSvg(300, 200) });
+  await workspace.build();
+
+  const { changes } = await workspace.build({ 'site-plan.svg': null });
+
+  expect(changes).toEqual(['Removed the site plan']);
+});
+
 it('scales an oversized plan to the limit and keeps its pixel positions', async () => {
   const { feed } = await buildOnce({
     'site-plan.svg': createSvg(8192, 100),

@@ -1,9 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { SPACING } from '../../../theme/metrics';
@@ -39,7 +39,7 @@ export function GameScreen() {
       title={t('common.tabs.Game')}
       subtitle={t('game.progress', { found: foundCount, count: stations.length })}
     >
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={stations}
         renderItem={renderStation}

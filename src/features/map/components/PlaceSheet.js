@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -47,12 +46,11 @@ function PlaceDetails({ place, coveredPlaces, onOpenPlace }) {
 }
 
 /**
- * The selected place. It hides while another screen is open and returns with the map.
+ * The selected place.
  * `onTopChange` receives the sheet's top edge in the window, and Infinity once it has closed.
  */
 export function PlaceSheet({ selection, position, onTopChange }) {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const windowHeight = useSafeAreaFrame().height;
   const projection = useSelector(selectGeoProjection);
   const place = useLastValue(selection.selectedPlace);
@@ -67,7 +65,7 @@ export function PlaceSheet({ selection, position, onTopChange }) {
 
   return (
     <Sheet
-      isVisible={isFocused && Boolean(selection.selectedPlace)}
+      isVisible={Boolean(selection.selectedPlace)}
       title={place.name}
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
       backdropOpacity={BACKDROP_OPACITY}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScrollContent } from '../../../components/ScrollContent';
@@ -21,7 +21,7 @@ function PlaceList({ entries, onOpenPlace }) {
   const { bottom } = useSafeAreaInsets();
 
   return (
-    <FlashList
+    <RecyclingList
       data={entries}
       keyExtractor={getEntryKey}
       renderItem={({ item }) => (

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'react-redux';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { GUTTER, SPACING } from '../../../theme/metrics';
 import { selectNowMs } from '../../content/clockSlice';
 import { findCurrentHeadingIndex, groupEventsByStart } from '../scheduleItems';
@@ -34,7 +34,7 @@ export function EventList({ day, events }) {
   );
 
   return (
-    <FlashList
+    <RecyclingList
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScrollContent } from '../../../components/ScrollContent';
@@ -35,7 +35,7 @@ function SearchResults({ events, query }) {
   }, [query]);
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={events}
       renderItem={renderItem}
