@@ -14,7 +14,7 @@ import { SCHEDULE_SCENES } from './scenes/scheduleScenes';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../.generated/screenshots');
 const ANIMATION_MS = 700;
-const CONCURRENCY = 2;
+const CONCURRENCY = 3;
 
 /**
  * A scene is `{name, query, feedEdits, beforeLoad, firstRole, run}`, all but `name` optional. Once a

@@ -9,10 +9,9 @@ const LABEL_COLORS = {
   secondary: 'text',
   destructive: 'error',
   destructiveText: 'error',
-  text: 'accentText',
 };
 
-/** `variant` is a key of LABEL_COLORS. The two text variants have no fill. */
+/** `variant` is a key of LABEL_COLORS. 'destructiveText' has no fill. */
 export function Button({ label, icon, variant = 'primary', disabled = false, style, ...props }) {
   const styles = useStyles();
   const color = disabled ? 'textTertiary' : LABEL_COLORS[variant];

@@ -43,8 +43,6 @@ export function createDateFormat(t, timeZone) {
     /** "20:15:42" */
     formatTimeWithSeconds: epochMs =>
       `${formatTime(epochMs)}:${toWallClock(epochMs, timeZone).second}`,
-    /** "20:00–21:00" */
-    formatTimeRange: (startMs, endMs) => `${formatTime(startMs)}–${formatTime(endMs)}`,
     /** "Fri 20:15" */
     formatWeekdayTime: epochMs => `${formatShortWeekday(getDate(epochMs))} ${formatTime(epochMs)}`,
     /** "20:15" on the calendar day of `referenceMs`, otherwise "21 May 20:15" */

@@ -22,6 +22,11 @@ export const TEST_PLACES = [
   { id: 'gate', name: 'Żabia Gate', category: 'entry', x: 0.5, y: 0.9 },
 ];
 
+/** The labels of the pins of TEST_PLACES. */
+export const FOOD_PIN = 'Food Court, Food and drink';
+export const STAGE_PIN = 'Main Stage, Stage';
+export const MEDICAL_PIN = 'First Aid, Medical help';
+
 /** Takes the options of `createTestFeed`. */
 export function createMapFeed(options) {
   return createTestFeed({

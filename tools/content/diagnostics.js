@@ -5,7 +5,7 @@ const MAX_VALUE_LENGTH = 60;
 /** A fault in one value or file of the source. The message says how to fix it. */
 export class InputError extends Error {}
 
-export function formatDiagnostic({ file, row, column, field, value, message }) {
+function formatDiagnostic({ file, row, column, field, value, message }) {
   const location = [
     file,
     row && `row ${row}`,

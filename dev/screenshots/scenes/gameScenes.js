@@ -1,5 +1,6 @@
 import { DEMO_STAFF_PIN } from '../../demoStaffPin';
 import { FORGED_STATION_CODE, SAMPLE_STATION_CODES } from '../../sampleStationCodes';
+import { chainSteps } from '../chainSteps';
 
 const STATION_NAMES = [
   'Library Steps',
@@ -11,15 +12,6 @@ const STATION_NAMES = [
 const WALK_MS = 13 * 60_000;
 const WRONG_PIN = '1111';
 const LONG_NAME = 'Faculty of Electrical Engineering anniversary hoodie with a zip';
-
-/** Combines steps, each a function of the scene tools, into one. */
-const chainSteps =
-  (...steps) =>
-  async tools => {
-    for (const step of steps) {
-      await step(tools);
-    }
-  };
 
 const pressKey =
   (key, prizeName) =>

@@ -1,3 +1,5 @@
+import { chainSteps } from '../chainSteps';
+
 const LONG_TITLE = 'An evening of very long announcements with many guests, '
   .repeat(5)
   .slice(0, 276);
@@ -40,14 +42,6 @@ const searchFor =
     await page.getByRole('searchbox').fill(query);
   };
 
-const runSteps =
-  (...steps) =>
-  async tools => {
-    for (const step of steps) {
-      await step(tools);
-    }
-  };
-
 const pressLabel =
   (key, values) =>
   ({ press, t }) =>
@@ -65,16 +59,16 @@ export const SCHEDULE_SCENES = [
     firstRole: 'heading',
     beforeLoad: page => page.route('**/feed/manifest.json*', () => {}),
   },
-  { name: 'schedule', run: runSteps(pressLabel('common.dismiss'), starEvents) },
+  { name: 'schedule', run: chainSteps(pressLabel('common.dismiss'), starEvents) },
   { name: 'schedule-offline', query: { offline: '' } },
   { name: 'schedule-night', query: { now: '2027-05-22T00:10:00+02:00' } },
   { name: 'schedule-long-title', feedEdits: LONG_TITLE_EDITS },
   { name: 'schedule-stages', run: ({ press, t }) => press(new RegExp(`^${t('schedule.stage')}$`)) },
-  { name: 'schedule-starred', run: runSteps(starEvents, showStarredOnly) },
+  { name: 'schedule-starred', run: chainSteps(starEvents, showStarredOnly) },
   { name: 'schedule-no-stars', run: showStarredOnly },
   {
     name: 'schedule-no-matches',
-    run: runSteps(starEvents, showStarredOnly, ({ press }) => press(/ 23 /)),
+    run: chainSteps(starEvents, showStarredOnly, ({ press }) => press(/ 23 /)),
   },
   { name: 'schedule-empty-day', feedEdits: { events: () => null } },
   {
@@ -94,15 +88,15 @@ export const SCHEDULE_SCENES = [
   { name: 'schedule-changed', run: publishChanges },
   {
     name: 'changes',
-    run: runSteps(publishChanges, pressLabel('schedule.changes.banner', { count: 3 })),
+    run: chainSteps(publishChanges, pressLabel('schedule.changes.banner', { count: 3 })),
   },
-  { name: 'timeline', run: runSteps(pressLabel('common.dismiss'), starEvents, showTimeline) },
+  { name: 'timeline', run: chainSteps(pressLabel('common.dismiss'), starEvents, showTimeline) },
   { name: 'timeline-long-title', feedEdits: LONG_TITLE_EDITS, run: showTimeline },
   { name: 'schedule-notice', run: ({ press }) => press(/Extra trams/) },
   {
     name: 'event-scrolled',
     feedEdits: LONG_TITLE_EDITS,
-    run: runSteps(
+    run: chainSteps(
       openEvent('An evening'),
       ({ page }) => page.getByText(/Six rounds/).hover(),
       ({ page }) => page.mouse.wheel(0, 600),
@@ -111,12 +105,12 @@ export const SCHEDULE_SCENES = [
   { name: 'search', run: searchFor('') },
   { name: 'search-results', run: searchFor('mi') },
   { name: 'search-no-results', run: searchFor('xylophone') },
-  { name: 'event', run: runSteps(searchFor('late deadlines'), openEvent('The Late Deadlines')) },
-  { name: 'event-changed', run: runSteps(publishChanges, openEvent('Paper Satellites')) },
+  { name: 'event', run: chainSteps(searchFor('late deadlines'), openEvent('The Late Deadlines')) },
+  { name: 'event-changed', run: chainSteps(publishChanges, openEvent('Paper Satellites')) },
   {
     name: 'event-cancelled',
     query: { offline: '' },
-    run: runSteps(searchFor('silent'), openEvent('Silent Cinema')),
+    run: chainSteps(searchFor('silent'), openEvent('Silent Cinema')),
   },
   { name: 'event-long-title', feedEdits: LONG_TITLE_EDITS, run: openEvent('An evening') },
 ];

@@ -4,7 +4,7 @@ import { selectScansByStationId } from '../game/gameSlice';
 import { createGeoProjection } from './location/geoProjection';
 import { CATEGORY_ORDER, getPlaceCategory } from './placeCategories';
 
-export const selectSiteMap = state => selectContent(state).siteMap;
+const selectSiteMap = state => selectContent(state).siteMap;
 export const selectPlace = (state, placeId) => selectContent(state).placesById.get(placeId);
 
 /** Null when the feed does not say where the plan lies. */

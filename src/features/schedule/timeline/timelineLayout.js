@@ -5,8 +5,8 @@ import { isMultiDayEvent } from '../../content/festivalDays';
 
 export const HOUR_WIDTH = 120;
 export const LANE_HEADER_HEIGHT = 32;
-export const BLOCK_GAP = 4;
 
+const BLOCK_GAP = 4;
 const PIXELS_PER_MS = HOUR_WIDTH / HOUR_MS;
 const LANE_BOTTOM_PADDING = 6;
 // Leaves room for the first and last hour labels, which are centred on their lines.
