@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { BRAND_COLORS } from '../../../theme/colors';
+import { BRAND_COLORS } from '../theme/colors';
 
-/** Keeps a light status bar legible over any artwork. */
+/** Keeps a light status bar legible over any picture. */
 export function StatusBarScrim() {
   const isFocused = useIsFocused();
   const { top } = useSafeAreaInsets();

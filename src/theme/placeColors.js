@@ -27,7 +27,7 @@ export const PLACE_COLORS_ON_DARK = {
 /** Colors drawn on the site plan, which is the same picture in both themes. */
 export const MAP_COLORS = {
   ground: '#DCEDC8',
-  nightTint: 'rgba(2, 24, 40, 0.44)',
+  nightTint: 'rgba(0, 40, 32, 0.24)',
   pinRim: '#FFFFFF',
   pinShadow: 'rgba(0, 0, 0, 0.35)',
   position: '#1A73E8',

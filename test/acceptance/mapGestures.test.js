@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { Platform } from 'react-native';
+import { App } from '../../App';
 import { openTab, pressButton, pressControl } from '../helpers/launchApp';
 import {
   createMapFeed,

@@ -25,7 +25,7 @@ export const REMINDER_SCENES = [
   { name: 'reminder-off', run: openEvent },
   { name: 'reminder-set', run: setReminder },
   { name: 'reminder-too-late', query: { now: '2027-05-21T21:05:00+02:00' }, run: openEvent },
-  createPhoneSettingScene('reminder-denied', { promptAnswer: false }),
+  createPhoneSettingScene('reminder-denied', { isAllowed: false }),
   createPhoneSettingScene('reminder-inexact', { canScheduleExactly: false }),
   createPhoneSettingScene('reminder-failed', { scheduleError: new Error('Alarm refused') }),
   {

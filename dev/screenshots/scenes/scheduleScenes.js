@@ -28,10 +28,14 @@ async function starEvents({ press, t }) {
   }
 }
 
+async function syncChanges({ editFeed, page }) {
+  await editFeed(CHANGE_EDITS);
+  await page.evaluate(() => window.services.clock.advance(5 * 60_000));
+}
+
 async function publishChanges(tools) {
   await starEvents(tools);
-  await tools.editFeed(CHANGE_EDITS);
-  await tools.page.evaluate(() => window.services.clock.advance(5 * 60_000));
+  await syncChanges(tools);
   await tools.page.getByText(tools.t('schedule.changes.banner', { count: 3 })).waitFor();
 }
 
@@ -84,6 +88,34 @@ export const SCHEDULE_SCENES = [
       await tools.page.evaluate(() => (window.services.storage.writeError = new Error('ENOSPC')));
       await tools.press(tools.t('schedule.star', { title: 'Quiz Night' }));
     },
+  },
+  {
+    name: 'schedule-read-failed',
+    async run({ page }) {
+      await page.evaluate(() => {
+        const { storage } = window.services;
+        storage.writeError = new Error('EIO');
+        storage.entries.set('persist:records', '{');
+      });
+      await page.waitForTimeout(500);
+      await page.reload();
+      await page.getByRole('tab').first().waitFor();
+    },
+  },
+  {
+    name: 'error',
+    async run(tools) {
+      await tools.page.evaluate(() => (window.services.clock.getUtcOffsetMs = null));
+      await showTimeline(tools);
+    },
+  },
+  {
+    name: 'event-removed',
+    run: chainSteps(
+      pressLabel('schedule.star', { title: 'Quiz Night' }),
+      openEvent('Quiz Night'),
+      syncChanges,
+    ),
   },
   { name: 'schedule-changed', run: publishChanges },
   {

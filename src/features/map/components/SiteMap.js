@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StatusBarScrim } from '../../../components/StatusBarScrim';
 import { GUTTER, MIN_TOUCH_TARGET, SPACING } from '../../../theme/metrics';
 import { OfflineBadge } from '../../content/components/OfflineBadge';
 import { createFrame, getAreaCenter, zoomCamera } from '../camera/cameraMath';
@@ -59,6 +60,7 @@ function MeasuredSiteMap({
         dot={locateMe.dot}
         onOpenPlace={selection.openPlace}
       />
+      {isFullScreen && <StatusBarScrim />}
       <View style={styles.topControls}>
         {isFullScreen ? (
           <View style={[styles.badgeRow, { paddingTop: safeArea.top + SPACING.sm }]}>

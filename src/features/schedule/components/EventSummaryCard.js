@@ -43,7 +43,7 @@ export function EventSummaryCard({ event, style }) {
   return (
     <Card isFeature style={[styles.card, style]}>
       <View style={styles.titles}>
-        <AppText variant="overline" color="textSecondary">
+        <AppText variant="overline" color="textSecondary" isCompact>
           {overlineParts.filter(Boolean).join(' · ')}
         </AppText>
         <AppText

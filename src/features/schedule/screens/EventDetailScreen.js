@@ -10,6 +10,7 @@ import { Footer } from '../../../components/Footer';
 import { Page } from '../../../components/Page';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { StackHeader } from '../../../components/StackHeader';
+import { StatusBarScrim } from '../../../components/StatusBarScrim';
 import { GUTTER, RADII, SPACING } from '../../../theme/metrics';
 import { OfflineBadge } from '../../content/components/OfflineBadge';
 import { StackScreen } from '../../content/components/StackScreen';
@@ -19,7 +20,6 @@ import { selectStar } from '../../stars/starsSlice';
 import { EventArtwork } from '../components/EventArtwork';
 import { EventSummaryCard } from '../components/EventSummaryCard';
 import { StarButton } from '../components/StarButton';
-import { StatusBarScrim } from '../components/StatusBarScrim';
 
 const ARTWORK_HEIGHT_RATIO = 0.37;
 const CARD_OVERLAP = 56;
