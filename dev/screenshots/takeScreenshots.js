@@ -30,13 +30,14 @@ const SCENES = [
 ];
 
 const STANDARD_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
+const LARGE_PHONE = { width: 430, height: 932, insets: { top: 59, bottom: 34 } };
 const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
 
 const VARIANTS = {
   light: { colorScheme: 'light' },
   dark: { colorScheme: 'dark' },
   small: { colorScheme: 'light', phone: SMALL_PHONE, language: 'pl' },
-  polish: { colorScheme: 'dark', language: 'pl' },
+  polish: { colorScheme: 'dark', phone: LARGE_PHONE, language: 'pl' },
   large: { colorScheme: 'dark', query: { textScale: 2 } },
 };
 

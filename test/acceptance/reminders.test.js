@@ -240,3 +240,16 @@ describe('tapping a notification opens its event', () => {
     expect(await findOption('30 min')).toBeChecked();
   });
 });
+
+test('a tapped notification closes the sheet that would cover its event', async () => {
+  const phone = await launchWithReminder();
+  await pressButton('Back');
+  await pressButton('Stage');
+  await advanceClock(phone, 15 * 60_000);
+
+  await act(async () => phone.services.notifications.press(NOTIFICATION_ID));
+
+  await waitFor(() =>
+    expect(screen.queryAllByText('Choose stages', { includeHiddenElements: true }).length).toBe(0),
+  );
+});
