@@ -28,6 +28,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: TEST_TIMEOUT_MS,
+  // A worker grows by each React Native suite; a large one can miss Jest's 500 ms exit deadline.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     createPlatformProject('ios'),
     createPlatformProject('android'),
