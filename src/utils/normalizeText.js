@@ -16,3 +16,8 @@ export function normalizeText(text) {
     .replace(COMBINING_MARK_PATTERN, '')
     .replace(REPLACEMENT_PATTERN, character => REPLACEMENTS[character]);
 }
+
+/** Returns the normalized words of a search `query`. */
+export function splitQueryWords(query) {
+  return normalizeText(query).split(/\s+/).filter(Boolean);
+}

@@ -9,7 +9,7 @@ import { createEmptyLock, readLockFile } from './records/lockFile';
 import { resolveStations } from './records/resolveStations';
 import { readFestival } from './source/readFestival';
 import { readStations } from './source/readStations';
-import { indexById } from './utils/collections';
+import { indexById } from '../../src/utils/indexById';
 import { assertExtension, writeFileWithDirectory } from './utils/files';
 
 const PRINTED_FIELDS = ['name', 'points', 'activeFrom', 'activeTo', 'secret'];

@@ -5,7 +5,7 @@ import decodeQrCode from 'jsqr';
 import { findStationByCode } from '../../src/api/stationCode';
 import { createCsv, createWorkspace } from './testing/createWorkspace';
 import { runCommand } from './testing/runCommand';
-import { indexById } from './utils/collections';
+import { indexById } from '../../src/utils/indexById';
 import { computeSha256 } from './utils/computeSha256';
 
 const LONG_NAME = `The ${'very '.repeat(40)}long station 🌳`;

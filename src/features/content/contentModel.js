@@ -1,4 +1,5 @@
 import { getDocumentKind, mergeDocuments } from '../../api/feedFiles';
+import { indexById } from '../../utils/indexById';
 import { createFestivalDays } from './festivalDays';
 
 function createEvent(record) {
@@ -51,12 +52,6 @@ function createFestival(manifest, feedFestival, seedFestival) {
     notice: settings.notice ?? null,
     days: settings.days ?? [],
   };
-}
-
-function indexById(records) {
-  const recordsById = new Map();
-  records.forEach(record => recordsById.set(record.id, record));
-  return recordsById;
 }
 
 /** Builds the read-only model that selectors use. `events` and each day's events are by start. */

@@ -1,4 +1,4 @@
-import { normalizeText } from '../../utils/normalizeText';
+import { normalizeText, splitQueryWords } from '../../utils/normalizeText';
 import { getCategoryName, getPlaceCategory } from './placeCategories';
 
 /**
@@ -32,7 +32,7 @@ export function createPlaceEntries(t, places, getDistance) {
 
 /** Finds the entries with every word of `query`. Those that need their description come last. */
 export function searchPlaceEntries(entries, query) {
-  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  const words = splitQueryWords(query);
   const titleMatches = [];
   const descriptionMatches = [];
 

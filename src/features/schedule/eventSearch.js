@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { normalizeText } from '../../utils/normalizeText';
+import { normalizeText, splitQueryWords } from '../../utils/normalizeText';
 import { selectContent } from '../content/contentSlice';
 
 export function createSearchIndex({ events, stages }) {
@@ -24,7 +24,7 @@ export const selectSearchIndex = createSelector([selectContent], createSearchInd
  * then description matches, each group by start.
  */
 export function searchEvents(searchIndex, query) {
-  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  const words = splitQueryWords(query);
   if (words.length === 0) {
     return [];
   }

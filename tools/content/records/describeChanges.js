@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
-import { indexById, memoize } from '../utils/collections';
+import { indexById } from '../../../src/utils/indexById';
+import { memoize } from '../utils/collections';
 import { formatCount, truncateText } from '../utils/text';
 
 const MAX_TITLE_LENGTH = 60;

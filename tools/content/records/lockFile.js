@@ -1,7 +1,7 @@
 import path from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
 import { mergeDocuments, parseJsonFile } from '../../../src/api/feedFiles';
-import { indexById } from '../utils/collections';
+import { indexById } from '../../../src/utils/indexById';
 import { readFileIfExists } from '../utils/files';
 
 export const LOCK_FILE_NAME = 'content.lock.json';

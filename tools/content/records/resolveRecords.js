@@ -1,6 +1,7 @@
 import { normalizeText } from '../../../src/utils/normalizeText';
 import { findPlacesByName } from '../source/readPlaces';
-import { compareText, findMaxBy, groupBy, indexById } from '../utils/collections';
+import { indexById } from '../../../src/utils/indexById';
+import { compareText, findMaxBy, groupBy } from '../utils/collections';
 import { isNearlyEqual } from '../utils/text';
 import { createIdGenerator, matchRecords } from './matchRecords';
 import { resolveEvents } from './resolveEvents';

@@ -11,10 +11,6 @@ export function groupBy(items, getKey) {
   return groups;
 }
 
-export function indexById(records) {
-  return new Map(records.map(record => [record.id, record]));
-}
-
 export function findMaxBy(items, getScore) {
   const scores = items.map(getScore);
   return items[scores.indexOf(scores.reduce((left, right) => Math.max(left, right)))];

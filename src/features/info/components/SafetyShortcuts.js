@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
@@ -9,7 +9,7 @@ import { useIsLargeText } from '../../../components/useIsLargeText';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { TONES } from '../../../theme/tones';
-import { selectContent } from '../../content/contentSlice';
+import { selectIsCategoryOnMap } from '../../content/contentSlice';
 
 const SHORTCUTS = [
   { category: 'medical', icon: 'medical-bag', tone: 'error' },
@@ -39,12 +39,12 @@ function Shortcut({ category, icon, tone }) {
 /** "First aid" and "Exits", each only if the map has such a place. */
 export function SafetyShortcuts() {
   const isLargeText = useIsLargeText();
-  const { places, siteMap } = useSelector(selectContent);
-  const shortcuts = SHORTCUTS.filter(({ category }) =>
-    places.some(place => place.category === category),
+  const shortcuts = useSelector(
+    state => SHORTCUTS.filter(({ category }) => selectIsCategoryOnMap(state, category)),
+    shallowEqual,
   );
 
-  if (!siteMap || shortcuts.length === 0) {
+  if (shortcuts.length === 0) {
     return null;
   }
   return (
